@@ -1,0 +1,26 @@
+import { isNull } from 'drizzle-orm'
+
+import type { Database, Executor } from './database'
+import { settings } from './schema'
+
+/** The first parameter of every service function. */
+export interface ServiceContext {
+  database: Database
+  getNow(): Date
+  createId(): string
+}
+
+/** A write that changes what a backup holds. It starts the clock of the backup reminder. */
+export function writeLedger<Result>(
+  context: ServiceContext,
+  work: (executor: Executor) => Promise<Result>,
+): Promise<Result> {
+  return context.database.write(async (executor) => {
+    const result = await work(executor)
+    await executor
+      .update(settings)
+      .set({ changedSinceBackupAt: context.getNow().toISOString() })
+      .where(isNull(settings.changedSinceBackupAt))
+    return result
+  })
+}

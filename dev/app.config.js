@@ -1,0 +1,13 @@
+const { expo } = require('../app.json')
+
+module.exports = {
+  name: expo.name,
+  slug: expo.slug,
+  version: expo.version,
+  scheme: expo.scheme,
+  orientation: expo.orientation,
+  userInterfaceStyle: expo.userInterfaceStyle,
+  icon: '../assets/icon.png',
+  platforms: ['ios', 'android', 'web'],
+  web: { output: 'single', favicon: '../assets/icon.png' },
+}

@@ -1,0 +1,39 @@
+export const MAX_BACKUP_BYTES = 100 * 1024 * 1024
+
+export class BackupTooLargeError extends Error {
+  constructor(byteCount: number) {
+    super(`A backup must be at most ${MAX_BACKUP_BYTES} bytes, received ${byteCount}`)
+  }
+}
+
+export interface BackupStore {
+  /** Writes a new, dated file and returns its URI. */
+  write(json: string): Promise<string>
+  /**
+   * Returns the text of the chosen file, or null when the user cancels.
+   * @throws BackupTooLargeError before the file is read
+   */
+  pick(): Promise<string | null>
+  share(uri: string): Promise<void>
+}
+
+export interface PickedFile {
+  /** May be meaningless on Android. */
+  name: string
+  byteCount: number
+  readBytes(): Promise<Uint8Array>
+}
+
+export interface SpreadsheetStore {
+  /** Returns no files when the user cancels. */
+  pick(): Promise<PickedFile[]>
+  /** Writes an `.xlsx` file and opens the share sheet. */
+  share(fileName: string, bytes: Uint8Array): Promise<void>
+}
+
+export interface FileServices {
+  backupStore: BackupStore
+  spreadsheetStore: SpreadsheetStore
+  /** Removes every exported or picked file that is still in the cache. */
+  deleteCachedFiles(): Promise<void>
+}
