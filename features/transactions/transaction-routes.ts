@@ -1,0 +1,19 @@
+import { router } from 'expo-router'
+
+import type { AmountBasis } from '@/lib/ledger'
+
+export type TransactionFormParams = {
+  /** Edits this transaction. */
+  id?: string
+  /** Starts a new transaction, dated today, from a copy of this one. */
+  copyOf?: string
+  date?: string
+  amount?: string
+  basis?: AmountBasis
+  counterparty?: string
+}
+
+/** navigate, unlike push, opens one form when a control is tapped twice. */
+export function openTransactionForm(params: TransactionFormParams): void {
+  router.navigate({ pathname: '/transaction', params })
+}

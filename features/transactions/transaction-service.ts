@@ -1,0 +1,109 @@
+import { insertRows } from '@/db/insert-rows'
+import { importKeys, type ImportKey, type Transaction } from '@/db/schema'
+import { writeLedger, type ServiceContext } from '@/db/service-context'
+import { findCounterpartyByName } from '@/features/counterparties/counterparty-repository'
+import { recordCounterpartyUse } from '@/features/counterparties/counterparty-usage-service'
+import { getSettings, updateSettings } from '@/features/settings/settings-repository'
+import type { EvidenceType, TransactionType } from '@/lib/ledger'
+
+import {
+  deleteTransactionRow,
+  findLatestTransaction,
+  findTransaction,
+  listImportKeys,
+  upsertTransaction,
+  type TransactionItem,
+} from './transaction-repository'
+import { TAX_DETAIL_DEFAULTS, transactionSchema } from './transaction-schema'
+
+export type TransactionInput = Omit<Transaction, 'counterpartyId' | 'createdAt' | 'updatedAt'> & {
+  counterpartyName: string | null
+}
+
+export type UsualTaxDetails = Pick<Transaction, 'evidenceType' | 'taxCategory'>
+
+/** Everything that undoing a deletion puts back. */
+export interface DeletedTransaction {
+  transaction: Transaction
+  importKeys: ImportKey[]
+}
+
+export function readTransaction(
+  context: ServiceContext,
+  id: string,
+): Promise<TransactionItem | null> {
+  return context.database.read(async (executor) => (await findTransaction(executor, id)) ?? null)
+}
+
+/** Creates the transaction with `input.id`, or replaces it. Saving twice writes one record. */
+export function saveTransaction(
+  context: ServiceContext,
+  input: TransactionInput,
+): Promise<Transaction> {
+  const { counterpartyName, ...fields } = input
+  const now = context.getNow().toISOString()
+
+  return writeLedger(context, async (executor) => {
+    const stored = await findTransaction(executor, input.id)
+    const currentId = stored?.counterpartyId ?? null
+    const transaction = transactionSchema.parse({
+      ...fields,
+      counterpartyId: counterpartyName
+        ? await recordCounterpartyUse(context, executor, counterpartyName, currentId)
+        : null,
+      createdAt: stored?.createdAt ?? now,
+      updatedAt: now,
+    })
+    await upsertTransaction(executor, transaction)
+
+    if (transaction.type === 'sale' && stored?.evidenceType !== transaction.evidenceType) {
+      await updateSettings(executor, { lastSaleEvidence: transaction.evidenceType })
+    }
+    return transaction
+  })
+}
+
+/** Returns null when there is no such transaction. Its counterparty stays. */
+export function deleteTransaction(
+  context: ServiceContext,
+  id: string,
+): Promise<DeletedTransaction | null> {
+  return writeLedger(context, async (executor) => {
+    const keys = await listImportKeys(executor, id)
+    const transaction = await deleteTransactionRow(executor, id)
+    return transaction ? { transaction, importKeys: keys } : null
+  })
+}
+
+export function undoTransactionDeletion(
+  context: ServiceContext,
+  deleted: DeletedTransaction,
+): Promise<void> {
+  return writeLedger(context, async (executor) => {
+    await upsertTransaction(executor, deleted.transaction)
+    await insertRows(executor, importKeys, deleted.importKeys)
+  })
+}
+
+/** The evidence last chosen for a sale or, after a restore, that of the latest sale. */
+export function readLastSaleEvidence(context: ServiceContext): Promise<EvidenceType> {
+  return context.database.read(
+    async (executor) =>
+      (await getSettings(executor)).lastSaleEvidence ??
+      (await findLatestTransaction(executor, 'sale'))?.evidenceType ??
+      TAX_DETAIL_DEFAULTS.evidenceType,
+  )
+}
+
+/** The evidence and category of a known counterparty's latest transaction of this type. */
+export function readUsualTaxDetails(
+  context: ServiceContext,
+  counterpartyName: string,
+  type: TransactionType,
+): Promise<UsualTaxDetails | null> {
+  return context.database.read(async (executor) => {
+    const counterparty = await findCounterpartyByName(executor, counterpartyName)
+    const latest = counterparty && (await findLatestTransaction(executor, type, counterparty.id))
+    return latest ? { evidenceType: latest.evidenceType, taxCategory: latest.taxCategory } : null
+  })
+}
