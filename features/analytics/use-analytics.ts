@@ -6,6 +6,7 @@ import { AppState } from 'react-native'
 import type { Settings } from '@/db/schema'
 import { useServiceContext, useServiceMutation } from '@/db/use-service'
 import { SETTINGS_QUERY_KEY, useSettings } from '@/features/settings/use-settings'
+import type { UsageEvent } from '@/platform/analytics-sink'
 import { usePlatformServices } from '@/platform/platform-services'
 
 import {
@@ -18,8 +19,11 @@ import {
 import { findScreenName } from './screen-names'
 import { useAnalyticsUpload } from './use-analytics-upload'
 
+type EventNameWithoutProps = Extract<UsageEvent, { props: Record<string, never> }>['name']
+
+/** `track` returns at once and never throws. */
 export interface Analytics {
-  /** Returns at once and never throws. */
+  track(name: EventNameWithoutProps): void
   track<Name extends EventName>(name: Name, props: EventProps<Name>): void
 }
 
@@ -30,7 +34,7 @@ export function useAnalytics(): Analytics {
 
   return useMemo(
     () => ({
-      track(name, props) {
+      track(name: EventName, props: UsageEvent['props'] = {}) {
         // The cached settings spare the database a transaction while the switch is off.
         const settings = queryClient.getQueryData<Settings>(SETTINGS_QUERY_KEY)
         if (!analyticsSink || !settings?.analyticsEnabled) return
@@ -71,7 +75,7 @@ function useAppOpenedTracking(): void {
   const analytics = useAnalytics()
 
   useEffect(() => {
-    analytics.track('app_opened', {})
+    analytics.track('app_opened')
 
     // On iOS, `inactive` followed by `active` is an interruption such as Control Center.
     let wasInBackground = false
@@ -79,7 +83,7 @@ function useAppOpenedTracking(): void {
       if (state === 'background') wasInBackground = true
       if (state === 'active' && wasInBackground) {
         wasInBackground = false
-        analytics.track('app_opened', {})
+        analytics.track('app_opened')
       }
     })
     return () => subscription.remove()
