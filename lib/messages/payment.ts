@@ -1,3 +1,105 @@
-export const en = {}
+import { formatNumber } from '../won'
 
-export const ko: typeof en = {}
+export const en = {
+  title: 'VAT Payment',
+  year: 'Year',
+  yearName: (year: number) => String(year),
+  chooseYear: (year: number) => `Year ${year}`,
+  earlierYears: 'Earlier years',
+  laterYears: 'Later years',
+  period: 'Period',
+  halves: { 1: 'Period 1 · Jan–Jun', 2: 'Period 2 · Jul–Dec' },
+  results: { payable: 'Payable', refundable: 'Refundable', nothingDue: 'Nothing due' },
+  returnResults: { payable: 'Payable', refundable: 'Refundable', nothingDue: 'Nothing due' },
+  daysLeft: (count: number) =>
+    count === 0 ? 'Due today' : `${formatNumber(count)} ${count === 1 ? 'day' : 'days'} left`,
+  fileAndPayBy: (date: string) => `File and pay by ${date}`,
+  fileBy: (date: string) => `File by ${date}`,
+  wasDue: (date: string) => `The deadline was ${date}`,
+  dueBanner: (returnName: string) => `${returnName} is due`,
+  outputTax: 'Output tax',
+  inputTax: 'Input tax',
+  taxBeforePreliminary: 'Tax before preliminary',
+  preliminaryPaid: 'Preliminary tax paid',
+  expectedNotice: (amount: string) => `Expected notice ${amount}`,
+  preliminaryReturnTax: (amount: string) => `Preliminary return ${amount}`,
+  offerSources: {
+    calendar: (periodName: string) => `Half of the ${periodName} tax. Check your notice.`,
+    manual: (periodName: string) =>
+      `From the totals you typed for ${periodName}. Check your notice.`,
+    preliminaryReturn: () => 'The tax on the first three months’ worksheet.',
+  },
+  noNotice: (periodName: string) => `No notice is expected from the ${periodName} tax.`,
+  useOffer: 'Use',
+  autoSync: 'Auto-sync from calendar',
+  includedCount: (count: number) =>
+    `From ${formatNumber(count)} calendar ${count === 1 ? 'transaction' : 'transactions'}`,
+  excludedCount: (count: number) =>
+    `${formatNumber(count)} left out: zero-rated, exempt, not deductible or a purchase without evidence.`,
+  manualMode: 'Using the totals that you type',
+  salesSupply: 'Sales supply total',
+  purchaseSupply: 'Purchase supply total',
+  monthSummary: (month: string, sales: string, purchases: string) =>
+    `${month}, sales ${sales}, purchases ${purchases}`,
+  chartHint: 'Tap a month to open it',
+  emptyChartHint: 'Tap a month to add a transaction',
+  disclaimer: 'An estimate for general taxpayers. Your return may differ.',
+  worksheetDetail: 'Line by line, for filing on Hometax',
+  saveFirstDialog: {
+    title: 'Save your changes first?',
+    message: 'The worksheet uses the figures that are saved.',
+    confirmLabel: 'Save and open',
+  },
+}
+
+export const ko: typeof en = {
+  title: '부가세',
+  year: '연도',
+  yearName: (year) => `${year}년`,
+  chooseYear: (year) => `연도 ${year}년`,
+  earlierYears: '이전 연도',
+  laterYears: '다음 연도',
+  period: '과세기간',
+  halves: { 1: '1기 · 1~6월', 2: '2기 · 7~12월' },
+  results: { payable: '예상 납부세액', refundable: '예상 환급세액', nothingDue: '낼 세금 없음' },
+  returnResults: {
+    payable: '납부할 세액',
+    refundable: '환급받을 세액',
+    nothingDue: '낼 세금 없음',
+  },
+  daysLeft: (count) => (count === 0 ? '오늘 마감' : `D-${count}`),
+  fileAndPayBy: (date) => `${date}까지 신고·납부`,
+  fileBy: (date) => `${date}까지 신고`,
+  wasDue: (date) => `신고 기한 ${date} 지남`,
+  dueBanner: (returnName) => `${returnName} 기간이에요`,
+  outputTax: '매출세액',
+  inputTax: '매입세액',
+  taxBeforePreliminary: '예정분 차감 전 세액',
+  preliminaryPaid: '이미 낸 예정세액',
+  expectedNotice: (amount) => `예정고지 예상액 ${amount}`,
+  preliminaryReturnTax: (amount) => `예정신고 세액 ${amount}`,
+  offerSources: {
+    calendar: (periodName) => `${periodName} 세액의 절반이에요. 고지서와 맞춰 보세요.`,
+    manual: (periodName) => `직접 입력한 ${periodName} 금액 기준이에요. 고지서와 맞춰 보세요.`,
+    preliminaryReturn: () => '앞 3개월 신고서의 납부세액이에요.',
+  },
+  noNotice: (periodName) => `${periodName} 세액으로 보면 예정고지는 나오지 않아요.`,
+  useOffer: '입력',
+  autoSync: '달력에서 자동 반영',
+  includedCount: (count) => `달력 거래 ${formatNumber(count)}건 반영`,
+  excludedCount: (count) =>
+    `영세율, 면세, 불공제, 증빙 없는 매입 ${formatNumber(count)}건은 뺐어요.`,
+  manualMode: '직접 입력한 금액으로 계산해요',
+  salesSupply: '매출 공급가액',
+  purchaseSupply: '매입 공급가액',
+  monthSummary: (month, sales, purchases) => `${month}, 매출 ${sales}, 매입 ${purchases}`,
+  chartHint: '누르면 그 달로 이동해요',
+  emptyChartHint: '월을 눌러 거래를 기록해 보세요',
+  disclaimer: '일반과세자 기준 예상액으로, 실제 세액과 다를 수 있어요.',
+  worksheetDetail: '홈택스 신고 때 참고하세요',
+  saveFirstDialog: {
+    title: '바꾼 내용을 먼저 저장할까요?',
+    message: '신고서는 저장한 금액으로 계산해요.',
+    confirmLabel: '저장하고 열기',
+  },
+}

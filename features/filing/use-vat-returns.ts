@@ -1,0 +1,7 @@
+import { useServiceQuery } from '@/db/use-service'
+
+import { readVatReturns } from './vat-return-service'
+
+export function useVatReturns() {
+  return useServiceQuery(['vatReturns'], readVatReturns)
+}
