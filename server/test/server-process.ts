@@ -14,7 +14,7 @@ export interface ServerProcess {
 /** Runs the server as a child process on loopback. Rejects with its last log line if it exits. */
 export function spawnServer(environment: Record<string, string>): Promise<ServerProcess> {
   const child = spawn(process.execPath, [MAIN_PATH], {
-    env: { HOST: '127.0.0.1', PORT: '0', ...environment },
+    env: { NODE_ENV: 'production', HOST: '127.0.0.1', PORT: '0', ...environment },
     stdio: ['ignore', 'pipe', 'inherit'],
   })
   const closed = once(child, 'close')
