@@ -11,7 +11,7 @@ export interface BackupStore {
   write(json: string): Promise<string>
   /**
    * Returns the text of the chosen file, or null when the user cancels.
-   * @throws BackupTooLargeError before the file is read
+   * @throws BackupTooLargeError before the file is read, or another error if it is not UTF-8
    */
   pick(): Promise<string | null>
   share(uri: string): Promise<void>
@@ -36,4 +36,10 @@ export interface FileServices {
   spreadsheetStore: SpreadsheetStore
   /** Removes every exported or picked file that is still in the cache. */
   deleteCachedFiles(): Promise<void>
+}
+
+/** Decodes strictly: a lenient decoder would turn the names in a CP949 file into U+FFFD. */
+export async function readBackupText(file: PickedFile): Promise<string> {
+  if (file.byteCount > MAX_BACKUP_BYTES) throw new BackupTooLargeError(file.byteCount)
+  return new TextDecoder('utf-8', { fatal: true }).decode(await file.readBytes())
 }

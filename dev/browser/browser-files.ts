@@ -1,5 +1,5 @@
 import { getBackupFileName } from '@/platform/backup-file-name'
-import { BackupTooLargeError, MAX_BACKUP_BYTES, type FileServices } from '@/platform/files'
+import { readBackupText, type FileServices, type PickedFile } from '@/platform/files'
 
 const exportUrls: string[] = []
 
@@ -13,10 +13,18 @@ function downloadFile(url: string, fileName: string): void {
   Object.assign(document.createElement('a'), { href: url, download: fileName }).click()
 }
 
-function pickFiles(multiple: boolean): Promise<File[]> {
+function toPickedFile(file: File): PickedFile {
+  return {
+    name: file.name,
+    byteCount: file.size,
+    readBytes: async () => new Uint8Array(await file.arrayBuffer()),
+  }
+}
+
+function pickFiles(multiple: boolean): Promise<PickedFile[]> {
   return new Promise((resolve) => {
     const input = Object.assign(document.createElement('input'), { type: 'file', multiple })
-    input.onchange = () => resolve(Array.from(input.files ?? []))
+    input.onchange = () => resolve(Array.from(input.files ?? [], toPickedFile))
     input.oncancel = () => resolve([])
     input.click()
   })
@@ -28,19 +36,12 @@ export const browserFileServices: FileServices = {
     write: async (json) => createExportUrl(json),
     async pick() {
       const [file] = await pickFiles(false)
-      if (!file) return null
-      if (file.size > MAX_BACKUP_BYTES) throw new BackupTooLargeError(file.size)
-      return file.text()
+      return file ? readBackupText(file) : null
     },
     share: async (url) => downloadFile(url, getBackupFileName(new Date())),
   },
   spreadsheetStore: {
-    pick: async () =>
-      (await pickFiles(true)).map((file) => ({
-        name: file.name,
-        byteCount: file.size,
-        readBytes: async () => new Uint8Array(await file.arrayBuffer()),
-      })),
+    pick: () => pickFiles(true),
     share: async (fileName, bytes) => downloadFile(createExportUrl(bytes.slice()), fileName),
   },
   async deleteCachedFiles() {

@@ -12,14 +12,23 @@ import { Text } from '@/components/ui/text'
 import { useServiceQuery } from '@/db/use-service'
 import { useAnalyticsSwitch } from '@/features/analytics/use-analytics'
 import { BackupReminder } from '@/features/backup/components/backup-reminder'
+import { ExportBackupRow } from '@/features/backup/components/export-backup-row'
+import { ImportBackupRow } from '@/features/backup/components/import-backup-row'
+import { UndoRestoreRow } from '@/features/backup/components/undo-restore-row'
+import { readLatestCopy } from '@/features/backup/restore-service'
+import { useBackupExport } from '@/features/backup/use-backup-export'
+import { BusinessTypeRow } from '@/features/filing/components/business-type-row'
 import { useI18n } from '@/lib/i18n'
 
+import { DeleteAllRow } from './components/delete-all-row'
 import { LanguageRow } from './components/language-row'
 import { readCounterpartyCount } from './settings-service'
 
 export function SettingsScreen() {
   const { settings: labels, shell } = useI18n().messages
   const analyticsSwitch = useAnalyticsSwitch()
+  const backupExport = useBackupExport()
+  const { data: latestCopy } = useServiceQuery(['latest-ledger-copy'], readLatestCopy)
   const { data: counterpartyCount } = useServiceQuery(
     ['settings-counterparty-count'],
     readCounterpartyCount,
@@ -28,10 +37,11 @@ export function SettingsScreen() {
   return (
     <TabScreen title={shell.tabs.settings}>
       <ScreenScrollView>
-        <BackupReminder />
+        <BackupReminder onPress={backupExport.start} />
 
         <Section title={labels.businessSection}>
           <Card isDivided>
+            <BusinessTypeRow />
             <ListRow
               icon="people-outline"
               title={labels.counterparties}
@@ -47,6 +57,9 @@ export function SettingsScreen() {
 
         <Section title={labels.dataSection}>
           <Card isDivided>
+            <ExportBackupRow backupExport={backupExport} />
+            <ImportBackupRow />
+            {latestCopy && <UndoRestoreRow latestCopy={latestCopy} />}
             <ListRow
               icon="document-attach-outline"
               title={labels.importTransactions}
@@ -68,6 +81,10 @@ export function SettingsScreen() {
             />
           </Card>
         </Section>
+
+        <Card>
+          <DeleteAllRow />
+        </Card>
 
         <Text size="caption" tone="muted-foreground" className="text-center">
           {shell.appName} {Constants.expoConfig?.version}
