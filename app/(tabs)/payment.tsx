@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/shell/not-found-screen'
+export { PaymentScreen as default } from '@/features/payment/payment-screen'

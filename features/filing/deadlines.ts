@@ -2,10 +2,10 @@ import * as holidaysByYear from '@hyunbinseo/holidays-kr/all'
 
 import type { VatReturn } from '@/db/schema'
 import { buildMonth, getMonth, shiftDate, toLocalDate } from '@/lib/dates'
-import { getPeriodOfDate, getPreviousPeriod } from '@/lib/periods'
+import { getPeriodOfDate, getPreviousPeriod, type Period } from '@/lib/periods'
 
 import { getBusinessType } from './return-choices'
-import { filesQuarterly, RETURN_KINDS, type ReturnKey } from './return-keys'
+import { filesQuarterly, RETURN_KINDS, type ReturnKey, type ReturnKind } from './return-keys'
 import { getRuleValue, TAX_RULES } from './tax-rules'
 
 const WEEKEND_DAYS = [0, 6]
@@ -69,4 +69,9 @@ export function getNextReturn(records: readonly VatReturn[], today: string): Dea
 export function findDueReturn(records: readonly VatReturn[], today: string): Deadline | null {
   const next = getNextReturn(records, today)
   return getMonth(today) >= getFilingMonth(next) ? next : null
+}
+
+/** The return that a worksheet opens on: the preliminary one only until its deadline. */
+export function getDefaultReturnKind(period: Period, today: string): ReturnKind {
+  return today <= getDeadlineDate({ period, kind: 'preliminary' }) ? 'preliminary' : 'final'
 }

@@ -2,7 +2,8 @@ import type { VatReturn } from '@/db/schema'
 import type { BusinessType } from '@/lib/ledger'
 import type { Period } from '@/lib/periods'
 
-import { getReturnId, getReturnOrdinal, parseReturnId, type ReturnKey } from './return-keys'
+import { filesQuarterly, getReturnId, getReturnOrdinal, parseReturnId } from './return-keys'
+import type { ReturnKey } from './return-keys'
 import { VAT_RETURN_DEFAULTS } from './vat-return-schema'
 
 function getRecordOrdinal({ id }: VatReturn): number {
@@ -45,4 +46,23 @@ export function applyReturn(records: readonly VatReturn[], changed: VatReturn): 
         : record,
     )
   return [...otherRecords, changed]
+}
+
+export function areReturnsEqual(a: VatReturn, b: VatReturn): boolean {
+  return (Object.keys(a) as (keyof VatReturn)[]).every((field) => a[field] === b[field])
+}
+
+/**
+ * The record that an edit of the return `key` produces. Only a quarterly corporation has a
+ * preliminary return, so choosing another business type on one changes the final return.
+ */
+export function changeReturn(
+  records: readonly VatReturn[],
+  key: ReturnKey,
+  edited: VatReturn,
+): VatReturn {
+  const { businessType, claimsCardCredit, claimsEFilingCredit } = edited
+  if (key.kind === 'final' || filesQuarterly(businessType)) return edited
+  const finalReturn = resolveReturn(records, { ...key, kind: 'final' })
+  return { ...finalReturn, businessType, claimsCardCredit, claimsEFilingCredit }
 }

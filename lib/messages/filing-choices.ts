@@ -19,6 +19,7 @@ export const en = {
     quarterlyCorporation: (supply: string) =>
       `Sold ${supply} or more last half-year. Files every three months.`,
   },
+  threshold: (compactAmount: string) => `₩${compactAmount}`,
   credits: 'Credits',
   cardCredit: 'Card sales credit',
   cardCreditDetail: (percent: number, supplyMaximum: string) =>
@@ -52,6 +53,7 @@ export const ko: typeof en = {
     quarterlyCorporation: (supply) =>
       `직전 반기 매출이 ${supply} 이상인 법인이에요. 3개월마다 신고해요.`,
   },
+  threshold: (compactAmount) => `${compactAmount} 원`,
   credits: '세액공제',
   cardCredit: '신용카드 발행 세액공제',
   cardCreditDetail: (percent, supplyMaximum) =>

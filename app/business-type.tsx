@@ -1,0 +1,1 @@
+export { BusinessTypeScreen as default } from '@/features/filing/business-type-screen'

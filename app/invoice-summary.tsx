@@ -1,0 +1,1 @@
+export { InvoiceSummaryScreen as default } from '@/features/filing/invoice-summary-screen'

@@ -1,0 +1,1 @@
+export { GroupTransactionsScreen as default } from '@/features/filing/group-transactions-screen'
