@@ -22,6 +22,10 @@ module.exports = defineConfig([
   { files: ['**/*.{ts,tsx}'], extends: [typescriptEslint.configs.recommended] },
   // The type check and the bundler report unresolved imports.
   { rules: { 'import/no-unresolved': 'off', 'import/namespace': 'off' } },
+  {
+    files: ['e2e/**'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
   { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['*.tsx', 'app/**', 'features/**'],

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/shell/not-found-screen'
+export { TransactionFormScreen as default } from '@/features/transactions/transaction-form-screen'

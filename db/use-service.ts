@@ -26,7 +26,7 @@ export function useServiceContext(): ServiceContext {
 export function useServiceQuery<Data>(
   queryKey: QueryKey,
   read: (context: ServiceContext) => Promise<Data>,
-  options?: Pick<UseQueryOptions<Data>, 'enabled' | 'placeholderData' | 'gcTime'>,
+  options?: Pick<UseQueryOptions<Data>, 'enabled' | 'placeholderData' | 'gcTime' | 'staleTime'>,
 ) {
   const context = useServiceContext()
   return useQuery({ queryKey, queryFn: () => read(context), ...options })

@@ -2,3 +2,5 @@
 import 'expo-router/testing-library'
 
 jest.mock('expo-localization', () => ({ useLocales: () => [{ languageCode: 'en' }] }))
+// The Android module is required at import. A test reads the picker's props from this mock.
+jest.mock('@react-native-community/datetimepicker', () => jest.fn(() => null))

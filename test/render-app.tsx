@@ -77,3 +77,11 @@ export async function fillField(label: string, text: string): Promise<void> {
   await fireEvent.changeText(field, text)
   await flushUpdates()
 }
+
+/** A closed swipe action cannot be pressed in Jest; its accessibility action runs the same code. */
+export async function requestRowDeletion(rowName: RegExp): Promise<void> {
+  await fireEvent(await screen.findByRole('button', { name: rowName }), 'accessibilityAction', {
+    nativeEvent: { actionName: 'delete' },
+  })
+  await flushUpdates()
+}

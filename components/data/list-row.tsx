@@ -33,7 +33,7 @@ export function ListRow({
       aria-label={description ? `${title}, ${description}` : title}
       testID={testID}
       disabled={isDisabled}
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
       className="min-h-14 flex-row items-center gap-3 px-4 py-3 active:bg-muted"
     >
       {icon && <IconTile name={icon} tint={isDestructive ? 'purchase' : 'sale'} />}

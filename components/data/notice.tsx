@@ -40,7 +40,11 @@ export function Notice({
 
   if (!onPress) return <View className={className}>{content}</View>
   return (
-    <Pressable role="button" onPress={() => onPress()} className={`active:opacity-70 ${className}`}>
+    <Pressable
+      role="button"
+      onPress={() => void onPress()}
+      className={`active:opacity-70 ${className}`}
+    >
       {content}
       <Icon name="chevron-forward" size={18} tone={tone} />
     </Pressable>

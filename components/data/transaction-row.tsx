@@ -90,7 +90,7 @@ export function TransactionRow({
     </>
   )
 
-  const className = 'min-h-16 flex-row items-center gap-3 bg-card px-3 py-2.5'
+  const className = 'min-h-16 flex-row items-center gap-3 px-4 py-2.5'
   if (!onPress) return <View className={className}>{content}</View>
   return (
     <Pressable
@@ -98,7 +98,7 @@ export function TransactionRow({
       aria-label={[title, amount, `${ledger.vat} ${vat}`, ...details, evidence, ...taxFlags]
         .filter(Boolean)
         .join(', ')}
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
       className={`active:bg-muted ${className}`}
       {...accessibilityProps}
     >

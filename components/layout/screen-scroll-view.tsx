@@ -1,8 +1,8 @@
 import { useEffect, useRef, type ComponentRef, type PropsWithChildren } from 'react'
 import { Keyboard, ScrollView, TextInput, View } from 'react-native'
 
-/** Room kept below the focused field, for its error or suggestions. */
-const FOCUS_MARGIN = 64
+/** Room kept below the focused field, for its error, suggestions and the next field. */
+const FOCUS_MARGIN = 140
 
 /** The scrolling body of a screen. It keeps the focused field above the keyboard and footer. */
 export function ScreenScrollView({ children }: PropsWithChildren) {

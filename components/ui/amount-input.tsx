@@ -5,6 +5,7 @@ import { useI18n } from '@/lib/i18n'
 import { measureAmountWidth } from '@/lib/text-width'
 import { useFontScale } from '@/lib/use-font-scale'
 import { useThemeColors } from '@/lib/use-theme-colors'
+import { groupDigits } from '@/lib/won'
 
 import { getBorderClass } from './field'
 import { TONE_CLASSES, type Tone } from './text'
@@ -12,7 +13,6 @@ import type { TextInputHandle } from './text-input'
 import { useAmountEditor } from './use-amount-editor'
 
 const CARET_WIDTH = 4
-const PLACEHOLDER = '0'
 
 const VARIANTS = {
   /** The calculator's field, which is typed on the app's own keypad. */
@@ -37,6 +37,8 @@ interface AmountInputProps {
   /** Plain digits, or '' when empty. */
   value: string
   onChange(value: string): void
+  /** The digits that apply while the field is empty. */
+  placeholderValue?: string
   variant?: keyof typeof VARIANTS
   tone?: Tone
   isInvalid?: boolean
@@ -51,6 +53,7 @@ export function AmountInput({
   label,
   value,
   onChange,
+  placeholderValue = '0',
   variant = 'field',
   tone = 'foreground',
   isInvalid = false,
@@ -72,7 +75,8 @@ export function AmountInput({
   const isHero = variant === 'hero'
   const isAlignedRight = variant === 'inline'
   const currencySign = language === 'ko' ? '원' : '₩'
-  const textWidth = measureAmountWidth(text || PLACEHOLDER)
+  const placeholder = groupDigits(placeholderValue)
+  const textWidth = measureAmountWidth(text || placeholder)
   const signWidth = measureAmountWidth(currencySign)
   const fontSize = Math.min(
     baseFontSize * useFontScale(),
@@ -102,7 +106,7 @@ export function AmountInput({
           keyboardType="number-pad"
           showSoftInputOnFocus={!isHero}
           allowFontScaling={false}
-          placeholder={PLACEHOLDER}
+          placeholder={placeholder}
           placeholderTextColor={colors['muted-foreground']}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}

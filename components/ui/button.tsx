@@ -44,7 +44,7 @@ export function Button({
       aria-busy={isBusy}
       testID={testID}
       disabled={isDisabled || isBusy}
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
       className={`flex-row items-center justify-center gap-2 rounded-control py-2 active:opacity-70 ${variantClass} ${isDisabled ? 'opacity-40' : 'opacity-100'} ${className}`}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[tone]} />}

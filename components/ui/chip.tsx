@@ -22,7 +22,7 @@ export function Chip({ label, onPress, isSelected, trailingIcon, children }: Chi
       role={isSelected === undefined ? 'button' : 'radio'}
       aria-label={label}
       aria-checked={isSelected}
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
       className="min-h-11 max-w-full justify-center active:opacity-60"
     >
       <View

@@ -25,7 +25,7 @@ export function IconButton({
       role="button"
       aria-label={label}
       disabled={isDisabled}
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
       className={`h-11 w-11 items-center justify-center rounded-full active:opacity-50 ${isDisabled ? 'opacity-40' : 'opacity-100'}`}
     >
       <Icon name={icon} size={iconSize} tone={tone} />

@@ -5,8 +5,6 @@ import type { AmountBasis } from '@/lib/ledger'
 export type TransactionFormParams = {
   /** Edits this transaction. */
   id?: string
-  /** Starts a new transaction, dated today, from a copy of this one. */
-  copyOf?: string
   date?: string
   amount?: string
   basis?: AmountBasis

@@ -4,7 +4,7 @@ import { writeLedger, type ServiceContext } from '@/db/service-context'
 import { findCounterpartyByName } from '@/features/counterparties/counterparty-repository'
 import { recordCounterpartyUse } from '@/features/counterparties/counterparty-usage-service'
 import { getSettings, updateSettings } from '@/features/settings/settings-repository'
-import type { EvidenceType, TransactionType } from '@/lib/ledger'
+import type { TransactionType } from '@/lib/ledger'
 
 import {
   deleteTransactionRow,
@@ -85,25 +85,25 @@ export function undoTransactionDeletion(
   })
 }
 
-/** The evidence last chosen for a sale or, after a restore, that of the latest sale. */
-export function readLastSaleEvidence(context: ServiceContext): Promise<EvidenceType> {
-  return context.database.read(
-    async (executor) =>
-      (await getSettings(executor)).lastSaleEvidence ??
-      (await findLatestTransaction(executor, 'sale'))?.evidenceType ??
-      TAX_DETAIL_DEFAULTS.evidenceType,
-  )
-}
-
-/** The evidence and category of a known counterparty's latest transaction of this type. */
+/**
+ * What a new transaction starts from: the details of a known counterparty's latest one of this
+ * type, or else the evidence last chosen for a sale (after a restore, that of the latest sale).
+ */
 export function readUsualTaxDetails(
   context: ServiceContext,
-  counterpartyName: string,
   type: TransactionType,
-): Promise<UsualTaxDetails | null> {
+  counterpartyName: string,
+): Promise<UsualTaxDetails> {
   return context.database.read(async (executor) => {
     const counterparty = await findCounterpartyByName(executor, counterpartyName)
     const latest = counterparty && (await findLatestTransaction(executor, type, counterparty.id))
-    return latest ? { evidenceType: latest.evidenceType, taxCategory: latest.taxCategory } : null
+    if (latest) return { evidenceType: latest.evidenceType, taxCategory: latest.taxCategory }
+
+    const { evidenceType, taxCategory } = TAX_DETAIL_DEFAULTS
+    if (type === 'purchase') return { evidenceType, taxCategory }
+    const lastSaleEvidence =
+      (await getSettings(executor)).lastSaleEvidence ??
+      (await findLatestTransaction(executor, 'sale'))?.evidenceType
+    return { evidenceType: lastSaleEvidence ?? evidenceType, taxCategory }
   })
 }

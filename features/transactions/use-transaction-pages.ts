@@ -1,4 +1,4 @@
-import { useInfiniteQuery, type QueryKey } from '@tanstack/react-query'
+import { useInfiniteQuery, type QueryKey, type UseInfiniteQueryResult } from '@tanstack/react-query'
 import type { SQL } from 'drizzle-orm'
 
 import { useServiceContext } from '@/db/use-service'
@@ -25,3 +25,7 @@ export function useTransactionPages(queryKey: QueryKey, condition: SQL | undefin
 }
 
 export type TransactionPages = ReturnType<typeof useTransactionPages>
+
+export function loadNextPage(pages: UseInfiniteQueryResult): void {
+  if (pages.hasNextPage && !pages.isFetching) void pages.fetchNextPage()
+}

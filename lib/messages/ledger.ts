@@ -25,6 +25,7 @@ export const en = {
     exempt: 'Exempt',
     nonDeductible: 'Not deductible',
   },
+  yearName: (year: number) => String(year),
   periodName: ({ year, half }: Period) => `${year} Period ${half}`,
   transactionCount: (count: number) =>
     `${formatNumber(count)} ${count === 1 ? 'transaction' : 'transactions'}`,
@@ -54,6 +55,7 @@ export const ko: typeof en = {
     exempt: '면세',
     nonDeductible: '불공제',
   },
+  yearName: (year) => `${year}년`,
   periodName: ({ year, half }) => `${year}년 ${half}기`,
   transactionCount: (count) => `거래 ${formatNumber(count)}건`,
 }

@@ -7,7 +7,7 @@ import { Divider } from '@/components/layout/card'
 
 import type { TransactionItem } from '../transaction-repository'
 import { openTransactionForm } from '../transaction-routes'
-import type { TransactionPages } from '../use-transaction-pages'
+import { loadNextPage, type TransactionPages } from '../use-transaction-pages'
 
 interface TransactionListProps {
   pages: TransactionPages
@@ -42,9 +42,7 @@ export function TransactionList({ pages, header, emptyState }: TransactionListPr
       ListHeaderComponent={header && <View className="gap-3 px-4 py-3">{header}</View>}
       ListEmptyComponent={pages.data ? emptyState : <QueryFallback query={pages} />}
       ListFooterComponent={hasPendingPage ? <QueryFallback query={pages} /> : undefined}
-      onEndReached={() => {
-        if (pages.hasNextPage && !pages.isFetching) void pages.fetchNextPage()
-      }}
+      onEndReached={() => loadNextPage(pages)}
     />
   )
 }
