@@ -1,9 +1,27 @@
-import { and, desc, eq, gt } from 'drizzle-orm'
+import { and, desc, eq, gt, ne, or, sql } from 'drizzle-orm'
 
 import type { Executor } from '@/db/database'
-import { counterparties, type Counterparty } from '@/db/schema'
+import { counterparties, transactions, type Counterparty } from '@/db/schema'
 import { matchesCounterpartyName } from '@/db/sql-expressions'
 import { getNameKey } from '@/lib/names'
+
+export async function findCounterparty(
+  executor: Executor,
+  id: string,
+): Promise<Counterparty | undefined> {
+  return executor.select().from(counterparties).where(eq(counterparties.id, id)).get()
+}
+
+export async function findCounterpartyByNumber(
+  executor: Executor,
+  businessNumber: string,
+): Promise<Counterparty | undefined> {
+  return executor
+    .select()
+    .from(counterparties)
+    .where(eq(counterparties.businessNumber, businessNumber))
+    .get()
+}
 
 export async function findCounterpartyByName(
   executor: Executor,
@@ -43,4 +61,46 @@ export async function listRecentCounterparties(
     )
     .orderBy(desc(counterparties.lastUsedAt))
     .limit(filter.limit)
+}
+
+export interface CounterpartyFilter {
+  /** Part of a name or business number. */
+  text: string
+  excludedId?: string
+}
+
+/** In name order, after the name key that ended the previous page. */
+export async function listCounterpartyPage(
+  executor: Executor,
+  { text, excludedId }: CounterpartyFilter,
+  page: { afterNameKey: string; limit: number },
+): Promise<Counterparty[]> {
+  const matchesNumber = /^\d[\d-]*$/.test(text)
+    ? sql`instr(${counterparties.businessNumber}, ${text.replace(/-/g, '')}) > 0`
+    : undefined
+  return executor
+    .select()
+    .from(counterparties)
+    .where(
+      and(
+        gt(counterparties.nameKey, page.afterNameKey),
+        excludedId === undefined ? undefined : ne(counterparties.id, excludedId),
+        or(matchesCounterpartyName(text), matchesNumber),
+      ),
+    )
+    .orderBy(counterparties.nameKey)
+    .limit(page.limit)
+}
+
+/** Moves every transaction of the source to the target, and deletes the source. */
+export async function replaceCounterparty(
+  executor: Executor,
+  sourceId: string,
+  targetId: string,
+): Promise<void> {
+  await executor
+    .update(transactions)
+    .set({ counterpartyId: targetId })
+    .where(eq(transactions.counterpartyId, sourceId))
+  await executor.delete(counterparties).where(eq(counterparties.id, sourceId))
 }

@@ -1,0 +1,1 @@
+export { CounterpartyEditScreen as default } from '@/features/counterparties/counterparty-edit-screen'

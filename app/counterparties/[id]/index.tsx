@@ -1,0 +1,1 @@
+export { CounterpartyScreen as default } from '@/features/counterparties/counterparty-screen'

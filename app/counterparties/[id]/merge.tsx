@@ -1,0 +1,1 @@
+export { CounterpartyMergeScreen as default } from '@/features/counterparties/counterparty-merge-screen'

@@ -1,0 +1,1 @@
+export { CounterpartiesScreen as default } from '@/features/counterparties/counterparties-screen'
