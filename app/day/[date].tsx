@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/shell/not-found-screen'
+export { DaySheetScreen as default } from '@/features/calendar/day-sheet-screen'

@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react'
-import { ScrollView, View } from 'react-native'
+import { ScrollView, useWindowDimensions, View } from 'react-native'
 
 import { Card } from '@/components/layout/card'
 import { TabScreen } from '@/components/layout/tab-screen'
@@ -21,6 +21,9 @@ import { calculateAmounts } from '@/lib/vat'
 import { Keypad } from './components/keypad'
 import { ResultRow } from './components/result-row'
 
+/** Below this window height, recording moves to the header to leave room for the keypad. */
+const COMPACT_HEIGHT = 740
+
 export function CalculatorScreen() {
   const { calculator, common, ledger } = useI18n().messages
   const analytics = useAnalytics()
@@ -30,6 +33,13 @@ export function CalculatorScreen() {
   const [amount, setAmount] = useState('')
   const result = amount === '' ? undefined : calculateAmounts(Number(amount), basis)
   const clearAmount = () => setAmount('')
+  const isCompact = useWindowDimensions().height < COMPACT_HEIGHT
+  const recordAction = {
+    icon: 'add-circle-outline',
+    label: calculator.record,
+    isDisabled: Number(amount) === 0,
+    onPress: () => openTransactionForm({ amount, basis }),
+  } as const
 
   function copyResult(resultAmount: number) {
     void copyAmount(resultAmount)
@@ -37,10 +47,19 @@ export function CalculatorScreen() {
   }
 
   return (
-    <TabScreen title={calculator.title} accessory={<Badge label={calculator.rate} tint="sale" />}>
+    <TabScreen
+      title={calculator.title}
+      accessory={
+        <View className="flex-row items-center gap-1">
+          <Badge label={calculator.rate} tint="sale" />
+          {isCompact && <IconButton tone="sale" iconSize={26} {...recordAction} />}
+        </View>
+      }
+    >
       <ScrollView
+        className="grow-0"
         keyboardShouldPersistTaps="always"
-        contentContainerClassName="grow gap-3 px-4 py-2"
+        contentContainerClassName={isCompact ? 'gap-1.5 px-4' : 'gap-3 px-4 pt-2'}
       >
         <SegmentedControl
           label={calculator.mode}
@@ -71,43 +90,41 @@ export function CalculatorScreen() {
             }
           />
         </Field>
-        <View className="grow justify-between gap-1">
-          <Card isDivided>
-            <ResultRow
-              testID="calculator-supply"
-              label={ledger.supply}
-              amount={result?.supplyAmount}
-              isAnswer={basis === 'total'}
-              onCopy={copyResult}
-            />
-            <ResultRow
-              testID="calculator-vat"
-              label={ledger.vat}
-              amount={result?.vatAmount}
-              onCopy={copyResult}
-            />
-            <ResultRow
-              testID="calculator-total"
-              label={ledger.total}
-              amount={result?.totalAmount}
-              isAnswer={basis === 'supply'}
-              onCopy={copyResult}
-            />
-          </Card>
-          <Button
-            variant="link"
-            icon="add-circle-outline"
-            label={calculator.record}
-            isDisabled={Number(amount) === 0}
-            onPress={() => openTransactionForm({ amount, basis })}
+        <Card isDivided>
+          <ResultRow
+            testID="calculator-supply"
+            label={ledger.supply}
+            amount={result?.supplyAmount}
+            isAnswer={basis === 'total'}
+            onCopy={copyResult}
           />
-          <Keypad
-            onDigits={(digits) => inputRef.current?.insertDigits(digits)}
-            onBackspace={() => inputRef.current?.deleteBackward()}
-            onClear={clearAmount}
+          <ResultRow
+            testID="calculator-vat"
+            label={ledger.vat}
+            amount={result?.vatAmount}
+            onCopy={copyResult}
           />
-        </View>
+          <ResultRow
+            testID="calculator-total"
+            label={ledger.total}
+            amount={result?.totalAmount}
+            isAnswer={basis === 'supply'}
+            onCopy={copyResult}
+          />
+        </Card>
       </ScrollView>
+      <View className="grow justify-end px-4 py-2">
+        {!isCompact && (
+          <View className="grow justify-center pb-2">
+            <Button variant="link" {...recordAction} />
+          </View>
+        )}
+        <Keypad
+          onDigits={(digits) => inputRef.current?.insertDigits(digits)}
+          onBackspace={() => inputRef.current?.deleteBackward()}
+          onClear={clearAmount}
+        />
+      </View>
     </TabScreen>
   )
 }

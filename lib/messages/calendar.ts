@@ -1,3 +1,35 @@
-export const en = {}
+export const en = {
+  weekdays: ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'],
+  previousMonth: 'Previous month',
+  nextMonth: 'Next month',
+  previousYear: 'Previous year',
+  nextYear: 'Next year',
+  chooseMonth: 'Choose a month',
+  today: 'Today',
+  netVat: 'Net VAT',
+  legendNote: 'before VAT',
+  emptyMonth: 'Tap a day to add a transaction',
+  importTransactions: 'Import transactions',
+  addTransaction: 'Add a transaction',
+  add: 'Add',
+  emptyDay: 'No transactions on this day',
+  emptyDayDescription: 'Add a sale or a purchase, and it counts toward your VAT.',
+}
 
-export const ko: typeof en = {}
+export const ko: typeof en = {
+  weekdays: ['일', '월', '화', '수', '목', '금', '토'],
+  previousMonth: '이전 달',
+  nextMonth: '다음 달',
+  previousYear: '이전 해',
+  nextYear: '다음 해',
+  chooseMonth: '월 선택',
+  today: '오늘',
+  netVat: '예상 부가세',
+  legendNote: '공급가액 기준',
+  emptyMonth: '날짜를 눌러 거래를 추가해 보세요',
+  importTransactions: '거래 가져오기',
+  addTransaction: '거래 추가',
+  add: '추가',
+  emptyDay: '이날은 거래가 없어요',
+  emptyDayDescription: '매출이나 매입을 추가하면 부가세에 바로 반영돼요.',
+}

@@ -41,9 +41,9 @@ interface KeypadProps {
 export function Keypad({ onDigits, onBackspace, onClear }: KeypadProps) {
   const { calculator } = useI18n().messages
   return (
-    <View className="max-h-80 grow gap-2">
+    <View className="max-h-80 grow-[6] gap-1.5">
       {KEY_ROWS.map((keys) => (
-        <View key={keys[0]} className="grow flex-row gap-2">
+        <View key={keys[0]} className="grow flex-row gap-1.5">
           {keys.map((key) =>
             key === BACKSPACE ? (
               <Key

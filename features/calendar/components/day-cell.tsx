@@ -1,0 +1,106 @@
+import { router } from 'expo-router'
+import { memo } from 'react'
+import { Text as NativeText, Pressable, View } from 'react-native'
+
+import { Icon } from '@/components/ui/icon'
+import { Text, TONE_CLASSES } from '@/components/ui/text'
+import { useI18n } from '@/lib/i18n'
+import type { TransactionType } from '@/lib/ledger'
+import { measureAmountWidth } from '@/lib/text-width'
+import { useFontScale } from '@/lib/use-font-scale'
+
+const SUM_FONT_SIZE = 11
+const SUM_MARGIN = 4
+
+interface DaySumProps {
+  type: TransactionType
+  amount: bigint | undefined
+  cellWidth: number
+}
+
+/**
+ * Sales always take the first line and purchases the second, so colour is not the only signal.
+ * The cell's width is known, which spares 60 sums the measuring pass of AmountText.
+ */
+function DaySum({ type, amount, cellWidth }: DaySumProps) {
+  const { formatCompactWon } = useI18n()
+  const fullFontSize = SUM_FONT_SIZE * useFontScale()
+  const lineHeight = Math.round(fullFontSize * 1.4)
+  if (amount === undefined) return <View style={{ height: lineHeight }} />
+
+  const text = formatCompactWon(amount)
+  const fontSize = Math.min(fullFontSize, (cellWidth - SUM_MARGIN) / measureAmountWidth(text))
+  return (
+    <NativeText
+      numberOfLines={1}
+      allowFontScaling={false}
+      className={`font-strong ${TONE_CLASSES[type]}`}
+      style={{ fontSize, lineHeight }}
+    >
+      {text}
+    </NativeText>
+  )
+}
+
+interface DayCellProps {
+  date: string
+  width: number
+  salesSupply: bigint | undefined
+  purchaseSupply: bigint | undefined
+  isToday: boolean
+  isDayOff: boolean
+  deadlineTitle: string | undefined
+}
+
+export const DayCell = memo(function DayCell({
+  date,
+  width,
+  salesSupply,
+  purchaseSupply,
+  isToday,
+  isDayOff,
+  deadlineTitle,
+}: DayCellProps) {
+  const { messages, formatDate, formatWon } = useI18n()
+  const label = [
+    formatDate(date, 'dayTitle'),
+    isToday && messages.calendar.today,
+    salesSupply !== undefined && `${messages.ledger.sales} ${formatWon(salesSupply)}`,
+    purchaseSupply !== undefined && `${messages.ledger.purchases} ${formatWon(purchaseSupply)}`,
+    deadlineTitle,
+  ]
+
+  function getNumberStyle() {
+    if (isToday) return { fill: 'bg-primary', tone: 'on-fill' } as const
+    if (deadlineTitle) return { fill: 'bg-warning-muted', tone: 'warning' } as const
+    return { fill: 'bg-transparent', tone: isDayOff ? 'muted-foreground' : 'foreground' } as const
+  }
+  const { fill, tone } = getNumberStyle()
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={label.filter(Boolean).join(', ')}
+      testID={`day-${date}`}
+      className="min-w-0 flex-1 items-center rounded-control py-1.5 active:bg-muted"
+      onPress={() => router.navigate(`/day/${date}`)}
+    >
+      <View className={`h-7 w-7 items-center justify-center rounded-full ${fill}`}>
+        <Text
+          isStrong={isToday || deadlineTitle !== undefined}
+          tone={tone}
+          maxFontSizeMultiplier={1.2}
+        >
+          {Number(date.slice(8))}
+        </Text>
+        {deadlineTitle !== undefined && (
+          <View className="absolute -right-2 -top-0.5">
+            <Icon name="flag" size={12} tone="warning" />
+          </View>
+        )}
+      </View>
+      <DaySum type="sale" amount={salesSupply} cellWidth={width} />
+      <DaySum type="purchase" amount={purchaseSupply} cellWidth={width} />
+    </Pressable>
+  )
+})

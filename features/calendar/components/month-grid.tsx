@@ -1,0 +1,61 @@
+import { useWindowDimensions, View } from 'react-native'
+
+import { Text } from '@/components/ui/text'
+import { listMonthWeeks } from '@/lib/dates'
+import { useI18n } from '@/lib/i18n'
+
+import type { DaySums } from '../calendar-service'
+import { DayCell } from './day-cell'
+
+const SIDE_MARGIN = 6
+
+interface MonthGridProps {
+  month: string
+  today: string
+  sumsByDate: Record<string, DaySums> | undefined
+  deadlines: readonly { date: string; title: string }[]
+}
+
+export function MonthGrid({ month, today, sumsByDate, deadlines }: MonthGridProps) {
+  const { weekdays } = useI18n().messages.calendar
+  const cellWidth = (useWindowDimensions().width - 2 * SIDE_MARGIN) / weekdays.length
+
+  return (
+    <View style={{ paddingHorizontal: SIDE_MARGIN }}>
+      <View aria-hidden className="flex-row pb-2">
+        {weekdays.map((weekday) => (
+          <Text
+            key={weekday}
+            size="caption"
+            tone="muted-foreground"
+            maxFontSizeMultiplier={1.3}
+            className="flex-1 text-center"
+          >
+            {weekday}
+          </Text>
+        ))}
+      </View>
+      {/* Keyed by position, so that a change of month updates the cells without remounting. */}
+      {listMonthWeeks(month).map((week, weekIndex) => (
+        <View key={weekIndex} className="flex-row border-t border-border py-0.5">
+          {week.map((date, weekday) =>
+            date === null ? (
+              <View key={weekday} className="flex-1" />
+            ) : (
+              <DayCell
+                key={weekday}
+                date={date}
+                width={cellWidth}
+                salesSupply={sumsByDate?.[date]?.sale}
+                purchaseSupply={sumsByDate?.[date]?.purchase}
+                isToday={date === today}
+                isDayOff={weekday === 0 || weekday === 6}
+                deadlineTitle={deadlines.find((deadline) => deadline.date === date)?.title}
+              />
+            ),
+          )}
+        </View>
+      ))}
+    </View>
+  )
+}
