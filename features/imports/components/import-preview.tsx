@@ -1,0 +1,115 @@
+import { View } from 'react-native'
+
+import { QueryFallback } from '@/components/data/query-fallback'
+import { ScreenScrollView } from '@/components/layout/screen-scroll-view'
+import { Section } from '@/components/layout/section'
+import { StackScreen } from '@/components/layout/stack-screen'
+import { ProgressBar } from '@/components/ui/progress-bar'
+import { useDiscardGuard } from '@/components/ui/use-discard-guard'
+import { useI18n } from '@/lib/i18n'
+
+import type { ImportPlan } from '../plan/plan-import'
+import type { ReadFiles } from '../read-files'
+import type { ImportSummary } from '../undo-record'
+import { useImportCommit, useImportPlan, useImportPreview } from '../use-import-preview'
+import type { ImportPreviewState } from '../use-import-preview'
+import { getSourceName, ListCard } from './list-card'
+import { OverlapCard } from './overlap-card'
+import { PagedItems } from './paged-items'
+import { PlanTotals } from './plan-totals'
+import { PreviewFooter } from './preview-footer'
+import { ProblemSection } from './problem-section'
+import { RefusalNotices } from './refusal-notices'
+import { ReviewSection } from './review-section'
+
+const REVIEW_REASONS = ['changedTotal', 'changedDecision', 'match'] as const
+
+interface ImportPreviewProps {
+  files: ReadFiles
+  onCancel(): void
+  onImported(summary: ImportSummary): void
+}
+
+function PlanDetails({ plan, preview }: { plan: ImportPlan; preview: ImportPreviewState }) {
+  const labels = useI18n().messages.imports.preview
+  const { lists, answers } = preview.request
+  return (
+    <>
+      <PlanTotals plan={plan} lists={lists} />
+      {plan.overlaps.length > 0 && (
+        <Section title={labels.overlapTitle}>
+          <PagedItems
+            items={plan.overlaps}
+            renderItem={(question) => (
+              <OverlapCard
+                key={question.id}
+                question={question}
+                answer={answers.overlaps.get(question.id) ?? question.answer}
+                onAnswer={(answer) => preview.answerOverlap(question.id, answer)}
+              />
+            )}
+          />
+        </Section>
+      )}
+      {REVIEW_REASONS.map((reason) => (
+        <ReviewSection
+          key={reason}
+          reason={reason}
+          reviews={plan.reviews.filter((review) => review.reason === reason)}
+          answers={answers.reviews}
+          onAnswer={preview.answerReviews}
+        />
+      ))}
+    </>
+  )
+}
+
+export function ImportPreview({ files, onCancel, onImported }: ImportPreviewProps) {
+  const labels = useI18n().messages.imports
+  const preview = useImportPreview(files.sources)
+  const { progress, startCommit } = useImportCommit(onImported)
+  const isSaving = progress !== null
+  const planQuery = useImportPlan(preview, !isSaving)
+  const { answers } = preview.request
+  useDiscardGuard(!isSaving && answers.reviews.size + answers.overlaps.size > 0)
+
+  const footer = isSaving ? (
+    <ProgressBar label={labels.preview.saving} fraction={progress} />
+  ) : (
+    <PreviewFooter
+      plan={planQuery.data}
+      hasOpenQuestions={preview.hasOpenQuestions}
+      onCancel={onCancel}
+      onConfirm={() => startCommit(preview.request)}
+    />
+  )
+
+  return (
+    <StackScreen title={labels.title} subtitle={labels.subtitle} footer={footer}>
+      <ScreenScrollView>
+        <View className="grow gap-3" style={{ pointerEvents: isSaving ? 'none' : 'auto' }}>
+          <RefusalNotices refusals={files.refusals} />
+          {preview.items.map((item, index) => (
+            <ListCard
+              key={index}
+              {...item}
+              onChangeOptions={(options) => preview.setOptions(index, options)}
+            />
+          ))}
+          {planQuery.data ? (
+            <PlanDetails plan={planQuery.data} preview={preview} />
+          ) : (
+            <QueryFallback query={planQuery} />
+          )}
+          {preview.items.map(({ source, list }, index) => (
+            <ProblemSection
+              key={index}
+              problems={list.problems}
+              sourceName={files.sources.length > 1 ? getSourceName(source) : null}
+            />
+          ))}
+        </View>
+      </ScreenScrollView>
+    </StackScreen>
+  )
+}
