@@ -22,7 +22,7 @@ export const TAX_RULES = {
     values: [{ effectiveDate: null, value: { percent: 50n, unit: 1_000n, minimum: 500_000n } }],
   },
   quarterlySupplyMinimum: {
-    article: '부가가치세법 48조 3항',
+    article: '부가가치세법 48조 3항, 시행령 90조 4항',
     values: [{ effectiveDate: null, value: 150_000_000n }],
   },
   cardCredit: {

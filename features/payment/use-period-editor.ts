@@ -1,4 +1,3 @@
-import { keepPreviousData } from '@tanstack/react-query'
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router'
 import { useEffect, useEffectEvent, useState } from 'react'
 import { Keyboard } from 'react-native'
@@ -52,10 +51,8 @@ export function usePeriodEditor(today: string) {
   useDraftGuard(draft, routePeriod, discardDraft)
 
   const period = draft?.period ?? routePeriod
-  const query = useServiceQuery(
-    ['periodOverview', getPeriodId(period)],
-    (context) => readPeriodOverview(context, period),
-    { placeholderData: keepPreviousData },
+  const query = useServiceQuery(['periodOverview', getPeriodId(period)], (context) =>
+    readPeriodOverview(context, period),
   )
   const overview = query.isError ? undefined : query.data
 
@@ -81,7 +78,7 @@ export function usePeriodEditor(today: string) {
     editFigures(changes: Partial<PeriodFigures>) {
       if (!overview) return
       setDraft((current) => ({
-        period: overview.period,
+        period,
         figures: { ...(current ?? overview).figures, ...changes },
       }))
     },

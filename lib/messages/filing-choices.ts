@@ -1,7 +1,7 @@
 export const en = {
   title: 'Business and credits',
   firstUseTitle: 'First, which describes your business?',
-  firstUseDetail: 'The figures below follow your answers. You can change them at any time.',
+  firstUseDetail: 'The lines below follow your answers.',
   confirm: 'Confirm',
   appliesFrom: (returnName: string) => `From the ${returnName} on`,
   scopeNote:
@@ -13,11 +13,11 @@ export const en = {
     quarterlyCorporation: 'Quarterly corporation',
   },
   businessTypeDetails: {
-    soleProprietor: () => 'Files in January and July. Pays a notice in April and October.',
+    soleProprietor: () => 'Registered in your own name. Files twice a year.',
     smallCorporation: (supply: string) =>
-      `Sold under ${supply} last half-year. Files twice a year and pays notices.`,
+      `Under ${supply} of sales last half-year. Files twice a year.`,
     quarterlyCorporation: (supply: string) =>
-      `Sold ${supply} or more last half-year. Files every three months.`,
+      `${supply} or more of sales last half-year. Files four times a year.`,
   },
   threshold: (compactAmount: string) => `₩${compactAmount}`,
   credits: 'Credits',
@@ -35,7 +35,7 @@ export const en = {
 export const ko: typeof en = {
   title: '사업자 유형·공제',
   firstUseTitle: '먼저, 어떤 사업자인지 알려 주세요',
-  firstUseDetail: '고른 내용에 맞춰 아래 금액을 계산해요. 언제든 바꿀 수 있어요.',
+  firstUseDetail: '고른 내용에 맞춰 아래 금액을 계산해요.',
   confirm: '확인',
   appliesFrom: (returnName) => `${returnName}부터 적용돼요`,
   scopeNote:
@@ -47,19 +47,17 @@ export const ko: typeof en = {
     quarterlyCorporation: '분기 신고 법인',
   },
   businessTypeDetails: {
-    soleProprietor: () => '1월과 7월에 신고하고, 4월과 10월에는 예정고지 세액을 내요.',
-    smallCorporation: (supply) =>
-      `직전 반기 매출이 ${supply} 미만인 법인이에요. 1년에 두 번 신고하고 예정고지를 받아요.`,
-    quarterlyCorporation: (supply) =>
-      `직전 반기 매출이 ${supply} 이상인 법인이에요. 3개월마다 신고해요.`,
+    soleProprietor: () => '개인 이름으로 낸 사업자 · 연 2회 신고',
+    smallCorporation: (supply) => `직전 반기 매출이 ${supply} 미만 · 연 2회 신고`,
+    quarterlyCorporation: (supply) => `직전 반기 매출이 ${supply} 이상 · 연 4회 신고`,
   },
   threshold: (compactAmount) => `${compactAmount} 원`,
   credits: '세액공제',
   cardCredit: '신용카드 발행 세액공제',
   cardCreditDetail: (percent, supplyMaximum) =>
-    `주로 소비자를 상대하고 작년 매출이 ${supplyMaximum} 이하라면 카드·현금영수증 매출의 ${percent}%를 빼 줘요.`,
+    `주로 소비자를 상대하고 작년 매출이 ${supplyMaximum} 이하라면 카드·현금영수증 매출의 ${percent}%를 공제해요.`,
   eFilingCredit: '전자신고 세액공제',
-  eFilingCreditDetail: (amount) => `홈택스에서 직접 확정신고하면 ${amount}을 빼 줘요.`,
+  eFilingCreditDetail: (amount) => `홈택스에서 직접 확정신고하면 ${amount}을 공제해요.`,
   earlyRefund: '조기환급 신청',
   earlyRefundDetail:
     '수출이나 시설 투자로 먼저 환급받았다면 켜 주세요. 끄면 환급액을 확정신고에서 빼요.',

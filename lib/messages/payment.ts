@@ -3,7 +3,6 @@ import { formatNumber } from '../won'
 export const en = {
   title: 'VAT Payment',
   year: 'Year',
-  yearName: (year: number) => String(year),
   chooseYear: (year: number) => `Year ${year}`,
   earlierYears: 'Earlier years',
   laterYears: 'Later years',
@@ -55,7 +54,6 @@ export const en = {
 export const ko: typeof en = {
   title: '부가세',
   year: '연도',
-  yearName: (year) => `${year}년`,
   chooseYear: (year) => `연도 ${year}년`,
   earlierYears: '이전 연도',
   laterYears: '다음 연도',
@@ -79,7 +77,7 @@ export const ko: typeof en = {
   expectedNotice: (amount) => `예정고지 예상액 ${amount}`,
   preliminaryReturnTax: (amount) => `예정신고 세액 ${amount}`,
   offerSources: {
-    calendar: (periodName) => `${periodName} 세액의 절반이에요. 고지서와 맞춰 보세요.`,
+    calendar: (periodName) => `${periodName} 세액의 절반이에요. 고지서를 확인해 주세요.`,
     manual: (periodName) => `직접 입력한 ${periodName} 금액 기준이에요. 고지서와 맞춰 보세요.`,
     preliminaryReturn: () => '앞 3개월 신고서의 납부세액이에요.',
   },

@@ -44,7 +44,7 @@ export function ChoicesCard({ isFirstUse, isSaving, onConfirm, ...fieldProps }: 
         </Text>
       </View>
       {fields}
-      <Button variant="secondary" label={text.confirm} isBusy={isSaving} onPress={onConfirm} />
+      <Button label={text.confirm} isBusy={isSaving} onPress={onConfirm} />
     </View>
   )
 }

@@ -35,7 +35,7 @@ export function DifferenceCard({
         {describeChange(returnTax - estimate)}
       </Text>
       {items.length > 0 && (
-        <View className="gap-1 py-2">
+        <View className="gap-2 py-2">
           <ValueRow label={filing.estimate}>
             <AmountText>{formatWon(estimate)}</AmountText>
           </ValueRow>

@@ -1,7 +1,6 @@
 import { Pressable, useWindowDimensions, View } from 'react-native'
 
 import { AmountText } from '@/components/ui/amount-text'
-import { Icon } from '@/components/ui/icon'
 import { Text } from '@/components/ui/text'
 import { useCopyAmount } from '@/components/ui/use-copy-amount'
 import { useI18n } from '@/lib/i18n'
@@ -15,6 +14,8 @@ const MIN_CELL_WIDTH = 64
 const MIN_LABEL_WIDTH = 124
 /** The page margins and the card's borders. */
 const TABLE_INSET = 34
+/** Part of the text: an icon at the column's edge would read as `>` before the figure. */
+const LINK_SUFFIX = '\u00a0›'
 
 export interface FigureColumns {
   /** The header and the width of each column of figures. */
@@ -68,33 +69,33 @@ interface FigureRowProps {
   taxTestID?: string
 }
 
-function RowLabel({ label, caption, isTotal, onOpen }: FigureRowProps) {
+function RowLabel({ label, caption, layout, isTotal, onOpen }: FigureRowProps) {
   const { filing } = useI18n().messages
-  const className = 'min-h-11 shrink grow flex-row items-center gap-0.5 py-1.5 pl-3 pr-1'
-  const text = (
-    <View className="shrink">
+  const position = layout.isStacked ? 'justify-end pt-2.5' : 'justify-center py-1.5'
+  const className = `shrink grow pl-3 pr-1 ${position}`
+  const content = (
+    <>
       <Text size="label" isStrong={isTotal} tone={onOpen ? 'sale' : 'foreground'}>
-        {label}
+        {onOpen ? `${label}${LINK_SUFFIX}` : label}
       </Text>
       {caption !== undefined && (
         <Text size="micro" tone="muted-foreground">
           {caption}
         </Text>
       )}
-    </View>
+    </>
   )
 
-  if (!onOpen) return <View className={className}>{text}</View>
+  if (!onOpen) return <View className={className}>{content}</View>
   return (
     <Pressable
       role="button"
       aria-label={filing.showTransactions(label)}
       accessibilityHint={caption}
       onPress={() => onOpen()}
-      className={`active:bg-muted ${className}`}
+      className={`min-h-11 active:bg-muted ${className}`}
     >
-      {text}
-      <Icon name="chevron-forward" size={13} tone="sale" />
+      {content}
     </Pressable>
   )
 }
@@ -108,7 +109,7 @@ export function FigureRow(props: FigureRowProps) {
   return (
     <View className={layout.isStacked ? 'flex-col' : 'flex-row'}>
       <RowLabel {...props} />
-      <View className="max-w-full flex-row justify-end">
+      <View className={`max-w-full flex-row justify-end ${layout.isStacked ? 'pl-3' : 'pl-0'}`}>
         {layout.columns.map(({ title, width }, index) => {
           const figure = figures[index] ?? 0n
           const isTax = index === layout.columns.length - 1
@@ -118,7 +119,7 @@ export function FigureRow(props: FigureRowProps) {
               role="button"
               aria-label={filing.copyFigure(label, title, formatNumber(figure))}
               onPress={() => void copyAmount(figure)}
-              className="min-h-11 shrink items-end justify-center pr-3 active:bg-muted"
+              className={`min-h-11 shrink items-end pr-3 active:bg-muted ${layout.isStacked ? 'justify-start pt-1.5' : 'justify-center'}`}
               style={{ width }}
             >
               <AmountText

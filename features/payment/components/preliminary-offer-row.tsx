@@ -21,8 +21,10 @@ export function PreliminaryOfferRow({
 }: PreliminaryOfferRowProps) {
   const { messages, formatWon } = useI18n()
   const { payment, ledger } = messages
-  const { data: offer } = useServiceQuery(['preliminaryOffer', getPeriodId(period)], (context) =>
-    readPreliminaryOffer(context, period),
+  const { data: offer } = useServiceQuery(
+    ['preliminaryOffer', getPeriodId(period)],
+    (context) => readPreliminaryOffer(context, period),
+    { enabled: preliminaryPaid === 0 },
   )
   if (!offer || preliminaryPaid !== 0 || offer.amount > BigInt(MAX_AMOUNT)) return null
 

@@ -86,7 +86,7 @@ export function SupplyCard({ overview, figures, onChange }: SupplyCardProps) {
         />
       </View>
       {autoSync && sums.excludedCount > 0 && (
-        <Text size="caption" tone="muted-foreground" className="px-4">
+        <Text size="caption" tone="muted-foreground" className="px-4 pt-1">
           {payment.excludedCount(sums.excludedCount)}
         </Text>
       )}
