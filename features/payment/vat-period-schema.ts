@@ -33,8 +33,3 @@ export const vatPeriodSchema = z
     path: ['id'],
     error: 'must be year and half as YYYY-H',
   })
-
-/** A number where that is exact, and a decimal string beyond 2^53. */
-export function serializeSum(sum: bigint): number | string {
-  return Number.isSafeInteger(Number(sum)) ? Number(sum) : String(sum)
-}
