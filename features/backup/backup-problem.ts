@@ -38,7 +38,7 @@ function truncateText(text: string): string {
 function formatValue(value: unknown): string {
   if (Array.isArray(value)) return '[…]'
   if (typeof value === 'object' && value !== null) return '{…}'
-  return typeof value === 'string' ? `"${truncateText(value)}"` : String(value)
+  return typeof value === 'string' ? `“${truncateText(value)}”` : String(value)
 }
 
 /** The second line of a refusal: the record, counted from 1, and the cause. */

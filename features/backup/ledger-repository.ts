@@ -41,7 +41,7 @@ export async function deleteLedger(executor: Executor): Promise<void> {
   }
 }
 
-/** The ledger must be empty. */
+/** The ledger must be empty. parseBackup has checked the references between the records. */
 export async function insertBackup(
   executor: Executor,
   backup: Backup,

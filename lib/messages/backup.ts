@@ -63,11 +63,11 @@ export const en = {
   },
   fieldProblems: {
     notRecord: (_field: string, value: string) => `${value} is not a record.`,
-    missingField: (field: string) => `“${field}” is missing.`,
-    invalidValue: (field: string, value: string) => `“${field}” cannot be ${value}.`,
-    unknownKey: (field: string) => `“${field}” is unknown. The app may need an update.`,
+    missingField: (field: string) => `${field} is missing.`,
+    invalidValue: (field: string, value: string) => `${field} cannot be ${value}.`,
+    unknownKey: (field: string) => `${field} is unknown. The app may need an update.`,
     wrongTotal: (_field: string, value: string) => `The total ${value} is not supply price + VAT.`,
-    duplicate: (field: string, value: string) => `“${field}” ${value} appears twice.`,
+    duplicate: (field: string, value: string) => `${field} ${value} appears twice.`,
     duplicateName: (_field: string, value: string) =>
       `Another counterparty has the name ${value}, ignoring case and spaces.`,
     missingCounterparty: (_field: string, value: string) =>
@@ -110,7 +110,7 @@ export const ko: typeof en = {
   },
 
   undoRestore: '백업 불러오기 되돌리기',
-  undoDescription: (dateTime) => `${dateTime} 상태로 돌아가요`,
+  undoDescription: (dateTime) => `${dateTime} 상태로`,
   undoTitle: '불러오기 전으로 되돌릴까요?',
   copyTakenAt: (dateTime) => `${dateTime}에 남긴 사본`,
   undoLoss: '불러온 데이터와 그 뒤에 바꾼 내용은 모두 사라져요.',
@@ -135,11 +135,11 @@ export const ko: typeof en = {
   },
   fieldProblems: {
     notRecord: (_field, value) => `내용(${value})이 기록 형식이 아니에요.`,
-    missingField: (field) => `‘${field}’ 항목이 없어요.`,
-    invalidValue: (field, value) => `‘${field}’ 값(${value})이 올바르지 않아요.`,
-    unknownKey: (field) => `‘${field}’ 항목을 알 수 없어요. 앱 업데이트가 필요할 수 있어요.`,
+    missingField: (field) => `${field} 항목이 없어요.`,
+    invalidValue: (field, value) => `${field} 값(${value})이 올바르지 않아요.`,
+    unknownKey: (field) => `${field} 항목을 알 수 없어요. 앱 업데이트가 필요할 수 있어요.`,
     wrongTotal: (_field, value) => `합계(${value})가 공급가액과 부가세를 더한 값과 달라요.`,
-    duplicate: (field, value) => `‘${field}’ 값(${value})이 두 번 나와요.`,
+    duplicate: (field, value) => `${field} 값(${value})이 두 번 나와요.`,
     duplicateName: (_field, value) => `이름(${value})이 같은 거래처가 또 있어요.`,
     missingCounterparty: (_field, value) => `연결된 거래처(${value})가 파일에 없어요.`,
   },

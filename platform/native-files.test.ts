@@ -1,0 +1,78 @@
+import { beforeEach, describe, expect, it, vi } from 'vitest'
+
+import { nativeFileServices } from './native-files'
+
+const PICKED_URI = 'picked/backup.json'
+
+const { contentByUri, Platform } = vi.hoisted(() => ({
+  contentByUri: new Map<string, string>(),
+  Platform: { OS: 'ios' },
+}))
+
+vi.mock('react-native', () => ({ Platform }))
+vi.mock('expo-crypto', () => ({ randomUUID: () => crypto.randomUUID() }))
+vi.mock('expo-sharing', () => ({}))
+vi.mock('expo-file-system', () => {
+  class Directory {
+    uri: string
+    exists = true
+    constructor(parent: { uri: string }, name: string) {
+      this.uri = `${parent.uri}/${name}`
+    }
+    create() {}
+    delete() {
+      for (const uri of contentByUri.keys()) if (uri.startsWith(this.uri)) contentByUri.delete(uri)
+    }
+  }
+  class File extends Directory {
+    static pickFileAsync = async () => ({ result: new File({ uri: 'picked' }, 'backup.json') })
+    size = 2
+    bytes = async () => Buffer.from(contentByUri.get(this.uri) ?? '')
+    write = async (content: string) => contentByUri.set(this.uri, content)
+    async move(destination: File) {
+      await destination.write(contentByUri.get(this.uri) ?? '')
+      this.delete()
+      this.uri = destination.uri
+    }
+  }
+  return { Directory, File, Paths: { cache: { uri: 'cache' } } }
+})
+
+beforeEach(() => {
+  contentByUri.clear()
+  contentByUri.set(PICKED_URI, '{}')
+})
+
+describe('nativeFileServices', () => {
+  it.each(['ios', 'android'])('reads a picked backup on %s', async (os) => {
+    Platform.OS = os
+
+    expect(await nativeFileServices.backupStore.pick()).toBe('{}')
+  })
+
+  it('deletes the copy that the iOS picker made', async () => {
+    Platform.OS = 'ios'
+    await nativeFileServices.backupStore.pick()
+
+    await nativeFileServices.deleteCachedFiles()
+
+    expect([...contentByUri.keys()]).toEqual([])
+  })
+
+  it("keeps the user's own document on Android", async () => {
+    Platform.OS = 'android'
+    await nativeFileServices.backupStore.pick()
+
+    await nativeFileServices.deleteCachedFiles()
+
+    expect([...contentByUri.keys()]).toEqual([PICKED_URI])
+  })
+
+  it('deletes an exported backup', async () => {
+    const uri = await nativeFileServices.backupStore.write('{}')
+
+    await nativeFileServices.deleteCachedFiles()
+
+    expect(contentByUri.has(uri)).toBe(false)
+  })
+})
