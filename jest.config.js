@@ -6,7 +6,19 @@ const transformedPackages = [
   'nativewind',
   'standard-navigation',
   '@hyunbinseo',
+  'iconv-lite',
 ]
+
+const SOURCE_PATTERN = '\\.[jt]sx?$'
+
+/** The preset's transform, with `import()` compiled too: Metro does that, and Jest does not. */
+function createTransform(platform) {
+  const [babelJest, options] = require(`jest-expo/${platform}/jest-preset`).transform[
+    SOURCE_PATTERN
+  ]
+  const plugins = ['@babel/plugin-transform-dynamic-import']
+  return { [SOURCE_PATTERN]: [babelJest, { ...options, plugins }] }
+}
 
 const createProject = (platform) => ({
   displayName: platform,
@@ -16,6 +28,7 @@ const createProject = (platform) => ({
   resolver: 'react-native-reanimated/jest/resolver',
   setupFilesAfterEnv: ['<rootDir>/test/jest-setup.ts'],
   moduleNameMapper: { '\\.css$': '<rootDir>/test/empty-module.ts', '^@/(.*)$': '<rootDir>/$1' },
+  transform: createTransform(platform),
   transformIgnorePatterns: [`/node_modules/(?!(${transformedPackages.join('|')}))`],
 })
 

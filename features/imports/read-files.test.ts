@@ -23,6 +23,8 @@ const SALE = '2026-07-01,매출,똠양식당,1000'
 const LEDGER_TEXT = `장부\n${HEADER}\n${SALE}\n`
 const XLS = readSample('tax-invoice-purchases.xls').bytes
 const XLSX = createFile(createInvoiceRows('매출', [{}, {}, {}]), 'xlsx').bytes
+const PASSWORD_RECORD = [0x2f, 0, 6, 0, 0, 0, 1, 2, 3, 4]
+const SHORT_FORMULA_RECORD = [0x06, 0, 2, 0, 0, 0]
 
 async function findRefusalCause(bytes: Uint8Array) {
   const { refusals } = await readFiles([toPickedFile({ name: 'file', bytes })])
@@ -36,12 +38,11 @@ function createEncryptedWorkbook(): Uint8Array {
   return new Uint8Array(CFB.write(container, { type: 'array' }))
 }
 
-/** An `.xls` whose first record is followed by FilePass, as Excel writes it. */
-function createEncryptedXls(): Uint8Array {
+/** An `.xls` with `record` after its first one. */
+function insertRecord(record: number[]): Uint8Array {
   const container = CFB.read(XLS, { type: 'array' })
   const stream = Array.from<number>(CFB.find(container, 'Workbook').content)
-  const filePassRecord = [0x2f, 0, 6, 0, 0, 0, 1, 2, 3, 4]
-  CFB.utils.cfb_add(container, 'Workbook', stream.toSpliced(20, 0, ...filePassRecord))
+  CFB.utils.cfb_add(container, 'Workbook', stream.toSpliced(20, 0, ...record))
   return new Uint8Array(CFB.write(container, { type: 'array' }))
 }
 
@@ -87,6 +88,7 @@ describe('refusals', () => {
       encode('date,memo,total\n2026-07-01,café,1100\n', 'latin1'),
     ],
     ['damaged', 'a truncated .xls', XLS.slice(0, -2000)],
+    ['damaged', 'a formula without its expression', insertRecord(SHORT_FORMULA_RECORD)],
     ['damaged', 'a truncated .xlsx', XLSX.slice(0, -100)],
     [
       'unclosedQuote',
@@ -94,7 +96,7 @@ describe('refusals', () => {
       strToU8(`${HEADER}\n2026-07-01,매출,한빛,"1,0`),
     ],
     ['passwordProtected', 'an encrypted .xlsx', createEncryptedWorkbook()],
-    ['passwordProtected', 'an encrypted .xls', createEncryptedXls()],
+    ['passwordProtected', 'an encrypted .xls', insertRecord(PASSWORD_RECORD)],
     [
       'repeatedColumn',
       'two tables side by side',

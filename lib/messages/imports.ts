@@ -95,8 +95,7 @@ export const ko: typeof en = {
   title: '거래 가져오기',
   subtitle: '확인하기 전에는 저장되지 않아요',
   introTitle: '반년 치 거래를 한 번에',
-  intro:
-    '홈택스에서 내려받은 파일이나 직접 만든 엑셀·CSV를 골라 주세요. 파일은 이 휴대폰에서만 읽어요.',
+  intro: '홈택스 파일이나 엑셀 장부를 골라 주세요.\n파일은 이 휴대폰에서만 읽어요.',
   pick: '파일 선택',
   pickMore: '다른 파일 가져오기',
   pickFailed: '파일을 열지 못했어요',

@@ -21,6 +21,7 @@ import { PreviewFooter } from './preview-footer'
 import { ProblemSection } from './problem-section'
 import { RefusalNotices } from './refusal-notices'
 import { ReviewSection } from './review-section'
+import { RowSection } from './row-section'
 
 const REVIEW_REASONS = ['changedTotal', 'changedDecision', 'match'] as const
 
@@ -108,6 +109,7 @@ export function ImportPreview({ files, onCancel, onImported }: ImportPreviewProp
               sourceName={files.sources.length > 1 ? getSourceName(source) : null}
             />
           ))}
+          {!preview.hasOpenQuestions && <RowSection lists={preview.request.lists} />}
         </View>
       </ScreenScrollView>
     </StackScreen>

@@ -32,9 +32,9 @@ export function ListCard({ source, list, options, onChangeOptions }: ListCardPro
   const range = useMemo(() => getDateRange(rows), [rows])
   const isTypeOpen = askedOptions.includes('type') && options.type === null
   const typeLabels = (isTypeOpen ? [] : listTypes(rows)).map((type) => messages.ledger[`${type}s`])
-  const dates =
-    range &&
-    labels.dateRange(formatDate(range.startDate, 'medium'), formatDate(range.endDate, 'medium'))
+  const startText = range ? formatDate(range.startDate, 'medium') : ''
+  const endText = range ? formatDate(range.endDate, 'medium') : ''
+  const dates = startText === endText ? startText : labels.dateRange(startText, endText)
 
   return (
     <Card isDivided>

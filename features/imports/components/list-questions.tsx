@@ -1,18 +1,34 @@
 import { View } from 'react-native'
 
 import { ChipGroup } from '@/components/ui/chip'
-import { createOptions } from '@/components/ui/option'
+import { createOptions, type SelectionProps } from '@/components/ui/option'
 import { Text } from '@/components/ui/text'
 import { useI18n } from '@/lib/i18n'
 import { EVIDENCE_TYPES, TRANSACTION_TYPES } from '@/lib/ledger'
 
 import type { ListOptions } from '../import-row'
-import { Question } from './question'
 
 interface ListQuestionsProps {
   askedOptions: (keyof ListOptions)[]
   options: ListOptions
   onChange(options: ListOptions): void
+}
+
+/** It stands out until it has an answer. */
+function Question<Value>({ hint, ...props }: SelectionProps<Value> & { hint?: string }) {
+  return (
+    <View>
+      <Text size="label" isStrong tone={props.value === null ? 'warning' : 'foreground'}>
+        {props.label}
+      </Text>
+      <ChipGroup {...props} />
+      {hint !== undefined && (
+        <Text size="caption" tone="muted-foreground">
+          {hint}
+        </Text>
+      )}
+    </View>
+  )
 }
 
 /** Asks what a file leaves open. */
@@ -47,17 +63,12 @@ export function ListQuestions({ askedOptions, options, onChange }: ListQuestions
         />
       )}
       {askedOptions.includes('evidenceType') && (
-        <View>
-          <Text size="label" isStrong>
-            {questions.evidenceType}
-          </Text>
-          <ChipGroup
-            label={questions.evidenceType}
-            options={createOptions(EVIDENCE_TYPES, ledger.evidenceTypes)}
-            value={options.evidenceType}
-            onChange={(evidenceType) => onChange({ ...options, evidenceType })}
-          />
-        </View>
+        <Question
+          label={questions.evidenceType}
+          options={createOptions(EVIDENCE_TYPES, ledger.evidenceTypes)}
+          value={options.evidenceType}
+          onChange={(evidenceType) => onChange({ ...options, evidenceType })}
+        />
       )}
     </View>
   )

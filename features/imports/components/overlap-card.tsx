@@ -4,13 +4,13 @@ import { ValueRow } from '@/components/data/value-row'
 import { Card } from '@/components/layout/card'
 import { AmountInput } from '@/components/ui/amount-input'
 import { AmountText } from '@/components/ui/amount-text'
+import { SegmentedControl } from '@/components/ui/segmented-control'
 import { Text } from '@/components/ui/text'
 import { useI18n } from '@/lib/i18n'
 
 import type { OverlapAnswer } from '../plan/overlap-answer'
 import type { OverlapQuestion } from '../plan/reconcile-overlaps'
 import { Note } from './list-notes'
-import { Question } from './question'
 
 interface OverlapCardProps {
   question: OverlapQuestion
@@ -55,8 +55,11 @@ export function OverlapCard({ question, answer, onAnswer }: OverlapCardProps) {
             <ValueRow label={labels[name]}>
               <AmountText>{formatWon(total)}</AmountText>
             </ValueRow>
-            <View className="px-4">
-              <Question
+            <View className="gap-1.5 px-4">
+              <Text size="label" isStrong>
+                {labels[`${name}Question`]}
+              </Text>
+              <SegmentedControl
                 label={labels[`${name}Question`]}
                 options={options}
                 value={answer[field]}

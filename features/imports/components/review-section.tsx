@@ -70,7 +70,10 @@ export function ReviewSection({ reason, reviews, answers, onAnswer }: ReviewSect
           <Card key={review.key}>
             <CaptionedRow caption={labels.inFile} row={review.incoming} />
             <View className="mx-3 h-px bg-border" />
-            <CaptionedRow caption={labels.inLedger} row={review.stored} />
+            <CaptionedRow
+              caption={review.isFromOtherList ? labels.inOtherFile : labels.inLedger}
+              row={review.stored}
+            />
             <View className="px-3 pb-3">
               <SegmentedControl
                 label={[title, review.incoming.counterpartyName, review.incoming.date].join(' ')}

@@ -34,8 +34,9 @@ export function findTable({ name, rows, usesDate1904 }: Sheet): Table | null {
   return null
 }
 
-/** Refuses a table whose every row would be misread. */
-export function assertUnambiguous({ headers, columns, titleRows }: Table): void {
+/** Refuses a spreadsheet of the user's own whose every row would be misread. */
+export function assertUnambiguous({ layout, headers, columns, titleRows }: Table): void {
+  if (layout !== ownSpreadsheetLayout) return
   const { date, supply, vat, total, amount } = columns
   const repeatedHeader = headers.find(
     (header, index) =>

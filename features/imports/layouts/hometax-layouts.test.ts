@@ -56,6 +56,13 @@ describe('invoice lists', () => {
     expect(await readFirstRow(files.createInvoiceFile('매출', [trade]))).toMatchObject(expected)
   })
 
+  it('reads a 계산서 among tax invoices as exempt', async () => {
+    const rows = files
+      .createInvoiceRows('매입', [{ vat: 0 }])
+      .map((row) => row.map((cell) => (cell === '세금계산서' ? '계산서' : cell)))
+    expect(await readFirstRow(files.createFile(rows))).toMatchObject({ taxCategory: 'exempt' })
+  })
+
   it('reads a list without 세액 as exempt', async () => {
     const row = await readFirstRow(files.readSample('exempt-invoice-purchases.xls'))
     expect(row).toMatchObject({ taxCategory: 'exempt', vatAmount: 0 })

@@ -1,4 +1,4 @@
-import type { TransactionType } from '@/lib/ledger'
+import type { TaxCategory, TransactionType } from '@/lib/ledger'
 import { calculateAmountsWithVat } from '@/lib/vat'
 
 import { hasColumns, matchColumns, type Columns, type Layout, type Table } from './layout'
@@ -14,6 +14,7 @@ const ALIASES = {
   supply: ['공급가액'],
   vat: ['세액', '부가세'],
   category: ['전자세금계산서종류', '전자계산서종류', '세금계산서종류', '종류'],
+  evidence: ['전자세금계산서분류', '전자계산서분류', '분류'],
   memo: ['품목명', '품명'],
 }
 
@@ -54,12 +55,17 @@ function findPartyColumn(table: Table, numberColumn: number | undefined, header:
   return columns.find((index) => index > numberColumn) ?? columns.at(-1)
 }
 
+function readZeroVatCategory(table: Table, row: RowReader): TaxCategory {
+  const isExemptInvoice = /^(전자|수정)*계산서/.test(row.readLabel('evidence'))
+  if (isExemptInvoice || !hasColumns(table.columns, 'vat')) return 'exempt'
+  return row.readLabel('category').includes('영세') ? 'zeroRated' : 'taxable'
+}
+
 const createEntryReader: Layout['createEntryReader'] = (table, getOption) => {
   const type = findDirection(table) ?? getOption('type')
   const numberField = type === 'sale' ? 'buyerNumber' : 'supplierNumber'
   const nameColumn = findPartyColumn(table, table.columns[numberField], /^(공급(받는)?자)?상호명?$/)
   const ownerColumn = findPartyColumn(table, table.columns[numberField], /(대표자명?|성명)$/)
-  const isExempt = !hasColumns(table.columns, 'vat')
 
   return (row) => {
     const date = row.readDate()
@@ -68,7 +74,6 @@ const createEntryReader: Layout['createEntryReader'] = (table, getOption) => {
     if ((row.readAmount('total') ?? amounts.totalAmount) !== amounts.totalAmount) {
       throw row.createError('totalMismatch', 'total')
     }
-    const isZeroRated = amounts.vatAmount === 0 && row.readLabel('category').includes('영세')
     return [
       {
         kind: 'invoice',
@@ -78,7 +83,7 @@ const createEntryReader: Layout['createEntryReader'] = (table, getOption) => {
         type,
         amounts,
         evidenceType: 'taxInvoice',
-        taxCategory: isExempt ? 'exempt' : isZeroRated ? 'zeroRated' : 'taxable',
+        taxCategory: amounts.vatAmount === 0 ? readZeroVatCategory(table, row) : 'taxable',
         name: row.readTextAt(nameColumn) || row.readTextAt(ownerColumn),
         businessNumber: row.readBusinessNumber(numberField),
         memo: row.readText('memo'),

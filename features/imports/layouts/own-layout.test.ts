@@ -67,6 +67,12 @@ describe("the user's own spreadsheet", () => {
     ])
   })
 
+  it('takes the type from the heading above each block of rows', async () => {
+    const block = ['날짜,합계', '2026-07-01,1100']
+    const { rows } = await readLines('매출', ...block, '매입', ...block)
+    expect(rows.map((row) => row.content.type)).toEqual(['sale', 'purchase'])
+  })
+
   it('reads each sheet, and takes the type from its name', async () => {
     const rows = [
       ['날짜', '합계'],
@@ -89,6 +95,7 @@ describe("the user's own spreadsheet", () => {
     ['missingDate', ',매출,한빛상사,1000,100,'],
     ['missingAmount', '2026-07-02,매출,한빛상사,,,'],
     ['invalidAmount', '2026-07-02,매출,한빛상사,천원,100,'],
+    ['invalidAmount', '2026-07-02,매출,한빛상사,1000,0.1,'],
     ['unknownType', '2026-07-02,이체,한빛상사,1000,100,'],
     ['subtotal', '2026-07-31,매출,소계,1000,100,'],
     ['extraCells', '2026-07-02,매출,한빛상사,1,000,100,납품'],

@@ -9,10 +9,11 @@ import { hashText } from '../import-keys'
 import { roundToWon } from './amount-cell'
 import { applyCancellation, classifyAmounts, splitAmount, type TaxedAmounts } from './entry-amounts'
 import { hasColumns, matchColumns } from './layout'
-import type { Columns, Entry, Field, Layout, OptionGetter, Table } from './layout'
+import type { Columns, Entry, Field, Layout, OptionGetter } from './layout'
+import { createTypeReader } from './own-type-reader'
 import * as vocabulary from './own-vocabulary'
-import { RowReader } from './row-reader'
-import { isBlankCell, normalizeLabel } from './sheet'
+import type { RowReader } from './row-reader'
+import { isBlankCell } from './sheet'
 
 const AMOUNT_FIELDS = ['supply', 'total', 'amount', 'saleAmount', 'purchaseAmount'] as const
 
@@ -39,13 +40,6 @@ function readChoice<Value extends string>(
   if (label === '' || label === '-') return null
   for (const value in labels) if (labels[value].includes(label)) return value
   throw row.createError('unknownValue', field)
-}
-
-/** The direction that the headers, or else the sheet's name or title, give every row. */
-function findTableType({ headers, sheetName, titleRows }: Table): TransactionType | null {
-  const title = [sheetName, ...titleRows.flatMap((row) => row.cells)].map(normalizeLabel).join()
-  const directions = `${headers.join()},${title}`.match(/매[출입]|sales|purchases/g) ?? []
-  return vocabulary.parseTypeLabel(directions.join())
 }
 
 /** @param amountField a column such as 금액, which may or may not include VAT */
@@ -88,20 +82,10 @@ function resolveAmounts(
 }
 
 const createEntryReader: Layout['createEntryReader'] = (table, getOption) => {
-  const hasCell = (field: Field, isMatch: (row: RowReader) => boolean) =>
-    hasColumns(table.columns, field) &&
-    table.bodyRows.some((row) => isMatch(new RowReader(table, row)))
-  // A 구분 column may hold something else, such as the means of payment.
-  const hasTypeColumn = hasCell('type', (row) => !!vocabulary.parseTypeLabel(row.readLabel('type')))
-  const hasVatColumn = hasCell('vat', (row) => !isBlankCell(row.getCell('vat')))
-  const tableType = findTableType(table)
-
-  function readType(row: RowReader): TransactionType {
-    if (!hasTypeColumn) return tableType ?? getOption('type')
-    const type = vocabulary.parseTypeLabel(row.readLabel('type'))
-    if (!type) throw row.createError('unknownType', 'type')
-    return type
-  }
+  const readType = createTypeReader(table, getOption)
+  const hasVatColumn = table.bodyRows.some(
+    ({ cells }) => !isBlankCell(cells[table.columns.vat ?? -1]),
+  )
 
   function readEntry(row: RowReader, date: string, type: TransactionType, field: Field): Entry {
     const { supply, total } = readWrittenAmounts(row, field, getOption)

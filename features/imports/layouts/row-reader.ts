@@ -6,6 +6,7 @@ import { formatCellAddress, isBlankCell, normalizeLabel } from './sheet'
 import type { Cell, SheetRow } from './sheet'
 
 const MAX_QUOTED_LENGTH = 40
+const VAT_RATE = 0.1
 const BUSINESS_NUMBER = /^(\d{3})[-\s]?(\d{2})[-\s]?(\d{5})$/
 
 export class RowError extends Error {
@@ -33,8 +34,12 @@ export class RowReader {
     this.row = row
   }
 
+  get rowNumber(): number {
+    return this.row.rowNumber
+  }
+
   createError(cause: ProblemCause, field?: Field): RowError {
-    const { rowNumber } = this.row
+    const { rowNumber } = this
     const columnIndex = field && this.table.columns[field]
     const text = this.readTextAt(columnIndex).slice(0, MAX_QUOTED_LENGTH)
     const cell =
@@ -77,6 +82,8 @@ export class RowReader {
   readExactAmount(field: Field): number | null {
     const amount = parseAmountCell(this.getCell(field))
     if (typeof amount === 'string') throw this.createError(amount, field)
+    // A cell that shows 10% holds 0.1.
+    if (amount === VAT_RATE) throw this.createError('invalidAmount', field)
     return amount
   }
 

@@ -14,6 +14,8 @@ export interface RowReview {
   reason: 'match' | 'changedDecision' | 'changedTotal'
   incoming: TransactionSummary
   stored: TransactionSummary
+  /** Whether `stored` is from an earlier list of this import, and so not saved yet. */
+  isFromOtherList: boolean
   isAccepted: boolean
 }
 
@@ -72,7 +74,7 @@ export function applyList(
   function addReview(
     reason: RowReview['reason'],
     row: ImportRow,
-    { transaction }: DraftEntry,
+    { transaction, stored }: DraftEntry,
     isPreselected: boolean,
   ): boolean {
     const storedName = draft.counterparties.getById(transaction.counterpartyId)?.name ?? null
@@ -82,6 +84,7 @@ export function applyList(
       reason,
       incoming: { ...row.content, counterpartyName: row.counterpartyName },
       stored: { ...transaction, counterpartyName: storedName },
+      isFromOtherList: stored === null,
       isAccepted,
     })
     return isAccepted

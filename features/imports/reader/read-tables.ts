@@ -8,6 +8,7 @@ import type { Sheet } from '../layouts/sheet'
 import { hasTotalLabel } from '../layouts/stated-totals'
 import { assertIntactCompoundFile } from './compound-file'
 import { decodeText, readTextSheet } from './text-sheet'
+import { assertIntactRecords } from './workbook-records'
 import { readWorkbookSheets } from './workbook-sheets'
 import { inflateArchive } from './zip-archive'
 
@@ -33,6 +34,7 @@ function readSheets(bytes: Uint8Array): Sheet[] {
     if (hasSignature(bytes, ZIP_SIGNATURE)) return readWorkbookSheets(inflateArchive(bytes))
     if (hasSignature(bytes, COMPOUND_FILE_SIGNATURE)) {
       assertIntactCompoundFile(bytes)
+      assertIntactRecords(bytes)
       return readWorkbookSheets(bytes)
     }
     const text = decodeText(bytes)
@@ -45,12 +47,10 @@ function readSheets(bytes: Uint8Array): Sheet[] {
   }
 }
 
+/** A total row after the last permitted row does not count. */
 function hasTooManyRows(tables: Table[]): boolean {
   const rows = tables.flatMap((table) => table.bodyRows)
-  if (rows.length <= MAX_ROW_COUNT || rows.length > MAX_SHEET_ROW_COUNT) {
-    return rows.length > MAX_ROW_COUNT
-  }
-  return rows.length - rows.slice(MAX_ROW_COUNT).filter(hasTotalLabel).length > MAX_ROW_COUNT
+  return rows.length > MAX_SHEET_ROW_COUNT || !rows.slice(MAX_ROW_COUNT).every(hasTotalLabel)
 }
 
 /**

@@ -20,17 +20,15 @@ function listEntries(bytes: Uint8Array): { name: string; originalSize: number }[
   return entries
 }
 
+/** Counts end tags, without decoding the XML. */
 function hasTooManyRows(xml: Uint8Array): boolean {
-  // A row with a cell takes more than this, so a small sheet needs no scan.
-  const minimumRowBytes = 20
-  if (xml.length < MAX_SHEET_ROW_COUNT * minimumRowBytes) return false
-  const [, , , , lastLetter = 0] = ROW_END_TAG
   let rowCount = 0
-  for (let at = xml.indexOf(lastLetter); at !== -1; at = xml.indexOf(lastLetter, at + 1)) {
-    if (ROW_END_TAG.every((byte, index) => xml[at - 4 + index] === byte)) rowCount += 1
-    if (rowCount > MAX_SHEET_ROW_COUNT) return true
+  let matchedLength = 0
+  for (let index = 0; index < xml.length && rowCount <= MAX_SHEET_ROW_COUNT; index += 1) {
+    matchedLength = xml[index] === ROW_END_TAG[matchedLength] ? matchedLength + 1 : 0
+    if (matchedLength === ROW_END_TAG.length) rowCount += 1
   }
-  return false
+  return rowCount > MAX_SHEET_ROW_COUNT
 }
 
 /**
