@@ -1,4 +1,4 @@
-import { gt, sql } from 'drizzle-orm'
+import { sql } from 'drizzle-orm'
 
 import type { Executor } from '@/db/database'
 import { insertRows } from '@/db/insert-rows'
@@ -25,7 +25,9 @@ export async function countTransactionsUpdatedAfter(
   executor: Executor,
   timestamp: string,
 ): Promise<number> {
-  return executor.$count(transactions, gt(transactions.updatedAt, timestamp))
+  // Not a text comparison: a restored timestamp may have an offset other than Z.
+  const isLater = sql`julianday(${transactions.updatedAt}) > julianday(${timestamp})`
+  return executor.$count(transactions, isLater)
 }
 
 /** The number of rows that this connection has written, in any table. It only grows. */

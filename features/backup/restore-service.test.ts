@@ -9,6 +9,7 @@ import {
   buildTransactionRecords,
   readLedgerRows,
   restoreBackupText,
+  TRANSACTION_RECORD,
 } from '@/test/backup-fixtures'
 import { createFakeFiles } from '@/test/fake-files'
 import { addTransaction, readAllTransactions } from '@/test/ledger-fixtures'
@@ -210,6 +211,15 @@ describe('undoing a restore', () => {
     await addTransaction(context)
 
     expect((await prepareUndo(context))?.lostTransactionCount).toBe(1)
+  })
+
+  it('does not count a restored entry whose timestamp has an offset as lost', async () => {
+    const context = await createFilledContext()
+    context.setNow('2026-12-15T01:00:00Z')
+    const transactions = [{ ...TRANSACTION_RECORD, updatedAt: '2026-12-15T09:00:00+09:00' }]
+    await restoreBackupText(context, buildBackupText({ transactions }))
+
+    expect((await prepareUndo(context))?.lostTransactionCount).toBe(0)
   })
 
   it('drops a copy older than 30 days at the next restore', async () => {
