@@ -89,6 +89,11 @@ describe('refusals', () => {
     ],
     ['damaged', 'a truncated .xls', XLS.slice(0, -2000)],
     ['damaged', 'a formula without its expression', insertRecord(SHORT_FORMULA_RECORD)],
+    [
+      'damaged',
+      'a section of an older format',
+      insertRecord([0x09, 0x02, 2, 0, 0, 0, 0x0a, 0, 0, 0]),
+    ],
     ['damaged', 'a truncated .xlsx', XLSX.slice(0, -100)],
     [
       'unclosedQuote',

@@ -7,10 +7,10 @@ import {
   updateCounterparties,
   writeChanges,
 } from './import-repository'
-import { collectChanges, LedgerDraft } from './plan/ledger-draft'
-import type { DraftEntry, KeyedTransaction } from './plan/ledger-draft'
-import { reconcileOverlaps, type OffsetMemos } from './plan/reconcile-overlaps'
-import { listEntriesByIds, readMonthsSnapshot } from './snapshot-repository'
+import { refreshOffsets } from './offset-service'
+import { collectChanges, type DraftEntry, type KeyedTransaction } from './plan/ledger-draft'
+import type { OffsetMemos } from './plan/reconcile-overlaps'
+import { listEntriesByIds } from './snapshot-repository'
 import { clearUndoRecord, findImportSummary, findUndoRecord } from './undo-record'
 import type { ImportSummary, UndoRecord } from './undo-record'
 
@@ -107,13 +107,8 @@ export function undoLastImport(
     if (!summary || !record) return { keptCount: 0 }
 
     const { keptCount, isExact } = await revertTransactions(executor, record, summary.importedAt)
-    if (!isExact) {
-      // The offsets must agree with the receipts and entries that remain.
-      const snapshot = await readMonthsSnapshot(executor, record.overlapMonths)
-      const draft = new LedgerDraft(snapshot, context.getNow().toISOString(), context.createId)
-      reconcileOverlaps(draft, new Set(record.overlapMonths), new Map(), offsetMemos)
-      await writeChanges(executor, collectChanges(draft.listChangedEntries()))
-    }
+    // The offsets must agree with the receipts and entries that remain.
+    if (!isExact) await refreshOffsets(context, executor, record.overlapMonths, offsetMemos)
     await revertCounterparties(executor, record, summary.importedAt)
     await clearUndoRecord(executor)
     return { keptCount }

@@ -69,7 +69,7 @@ export function OverlapCard({ question, answer, onAnswer }: OverlapCardProps) {
           </View>
         ))}
       {invoicedTotal > 0 && (
-        <View className="pb-3 pt-1">
+        <View className="gap-1 pb-3 pt-1">
           <ValueRow label={labels.invoicedSales}>
             <AmountText>{formatWon(invoicedTotal)}</AmountText>
           </ValueRow>

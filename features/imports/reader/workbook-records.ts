@@ -8,7 +8,12 @@ import { CFB } from '@e965/xlsx'
 import { RefusalError } from '../file-refusal'
 
 const RECORD_HEADER_BYTES = 4
-const RECORD_TYPES = { begin: 0x0809, end: 0x000a, filePassword: 0x002f }
+const RECORD_TYPES = { end: 0x000a, filePassword: 0x002f }
+const BIFF8_BEGIN_TYPE = 0x0809
+/** The others switch SheetJS to an older format, in which it misreads what follows. */
+const BEGIN_RECORD_TYPES = [BIFF8_BEGIN_TYPE, 0x0009, 0x0209, 0x0409]
+/** Some writers leave the version at 0. */
+const BIFF8_VERSIONS = [0x0600, 0]
 const FORMULA_RECORD_TYPES = [0x0006, 0x0206, 0x0406]
 /** In a formula record, the offset of the expression's length. The expression follows it. */
 const EXPRESSION_LENGTH_OFFSET = 20
@@ -30,14 +35,19 @@ export function assertIntactRecords(bytes: Uint8Array): void {
 
   let offset = 0
   let openSectionCount = 0
-  const isAtSection = () => offset + 1 < stream.length && readInteger(offset) === RECORD_TYPES.begin
+  const isAtSection = () =>
+    offset + 1 < stream.length && BEGIN_RECORD_TYPES.includes(readInteger(offset))
   // Padding may follow the last section.
   while (openSectionCount > 0 || isAtSection()) {
     const type = readInteger(offset)
     const length = readInteger(offset + 2)
     offset += RECORD_HEADER_BYTES
     if (type === RECORD_TYPES.filePassword) throw new RefusalError('passwordProtected')
-    if (type === RECORD_TYPES.begin) openSectionCount += 1
+    if (BEGIN_RECORD_TYPES.includes(type)) {
+      const isBiff8 = type === BIFF8_BEGIN_TYPE && BIFF8_VERSIONS.includes(readInteger(offset))
+      if (!isBiff8) throw new RefusalError('damaged')
+      openSectionCount += 1
+    }
     if (type === RECORD_TYPES.end) openSectionCount -= 1
 
     const isFormula = FORMULA_RECORD_TYPES.includes(type)
