@@ -1,5 +1,5 @@
 import { registerRootComponent } from 'expo'
-import { Platform } from 'react-native'
+import { LogBox, Platform } from 'react-native'
 
 import { AppRoot } from '@/app-root'
 import { toDateString } from '@/lib/dates'
@@ -8,6 +8,9 @@ import type { PlatformServices } from '@/platform/platform-services'
 
 import { browserStandIns } from './browser/browser-stand-ins'
 import { loadSampleLedger } from './sample-ledger'
+
+// NativeWind reads this deprecated export when it registers the built-in components.
+LogBox.ignoreLogs(['ImageBackground is deprecated'])
 
 const isBrowser = Platform.OS === 'web'
 const isSampleRequested =

@@ -8,6 +8,7 @@ import { useI18n } from '@/lib/i18n'
 import { applySign, type TaxClass } from '@/lib/ledger'
 import type { Messages } from '@/lib/messages'
 import { formatNumber } from '@/lib/won'
+import { useScreenSize } from '@/lib/use-screen-size'
 
 export interface TransactionSummary extends TaxClass {
   date: string
@@ -46,12 +47,14 @@ export function TransactionRow({
   const { messages, formatWon, formatDate } = useI18n()
   const { ledger } = messages
   const { type, evidenceType, isCreditNote } = transaction
-  const title = transaction.counterpartyName ?? ledger.noCounterparty
+  const { isNarrow } = useScreenSize()
+  // A shop's daily takings have no counterparty, and go by their memo or type.
+  const title = transaction.counterpartyName ?? (transaction.memo || ledger.types[type])
   const details = [
     showsDate && formatDate(transaction.date, 'medium'),
     ledger.types[type],
     transaction.memo,
-  ].filter(Boolean)
+  ].filter((detail) => detail && detail !== title)
   const amount = formatWon(applySign(transaction.supplyAmount, isCreditNote))
   const vat = formatNumber(applySign(transaction.vatAmount, isCreditNote))
   const evidence = evidenceType === 'taxInvoice' ? null : ledger.evidenceTypes[evidenceType]
@@ -59,14 +62,18 @@ export function TransactionRow({
 
   const content = (
     <>
-      <IconTile name={type === 'sale' ? 'trending-up' : 'cart-outline'} tint={type} />
+      {!isNarrow && (
+        <IconTile name={type === 'sale' ? 'trending-up' : 'cart-outline'} tint={type} />
+      )}
       <View className="min-w-0 flex-1">
         <Text isStrong numberOfLines={2}>
           {title}
         </Text>
-        <Text size="caption" tone="muted-foreground" numberOfLines={2}>
-          {details.join(' · ')}
-        </Text>
+        {details.length > 0 && (
+          <Text size="caption" tone="muted-foreground" numberOfLines={2}>
+            {details.join(' · ')}
+          </Text>
+        )}
         {(evidence !== null || taxFlags.length > 0) && (
           <View className="mt-1 flex-row flex-wrap gap-1">
             {evidence !== null && <Badge label={evidence} />}
@@ -76,7 +83,7 @@ export function TransactionRow({
           </View>
         )}
       </View>
-      <View className="max-w-[42%] items-end">
+      <View className="max-w-[48%] items-end">
         <AmountText tone={type}>{amount}</AmountText>
         <View className="max-w-full flex-row items-center gap-1">
           <Text size="caption" tone="muted-foreground">

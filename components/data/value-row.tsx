@@ -15,7 +15,7 @@ export function ValueRow({ label, isStrong = false, children }: PropsWithChildre
       <Text
         isStrong={isStrong}
         tone={isStrong ? 'foreground' : 'muted-foreground'}
-        className="max-w-[55%]"
+        className="min-w-[42%] flex-1"
       >
         {label}
       </Text>

@@ -1,5 +1,5 @@
 import { useState, type PropsWithChildren } from 'react'
-import { Pressable } from 'react-native'
+import { Pressable, View } from 'react-native'
 
 import { Icon } from '@/components/ui/icon'
 import { Text } from '@/components/ui/text'
@@ -32,12 +32,16 @@ export function CollapsibleCard({
         onPress={() => setIsOpen(!isOpen)}
         className="min-h-12 flex-row items-center gap-2 px-4 py-3 active:bg-muted"
       >
-        <Text isStrong className={summary ? 'max-w-[65%]' : 'shrink'}>
-          {title}
-        </Text>
-        <Text size="caption" tone="muted-foreground" className="flex-1 text-right">
-          {summary}
-        </Text>
+        <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
+          <Text isStrong className="max-w-full">
+            {title}
+          </Text>
+          {summary !== undefined && (
+            <Text size="caption" tone="muted-foreground" className="max-w-full">
+              {summary}
+            </Text>
+          )}
+        </View>
         <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={18} />
       </Pressable>
       {isOpen && <Divider />}

@@ -3,7 +3,7 @@ import { Text as NativeText, TextInput, View } from 'react-native'
 
 import { useI18n } from '@/lib/i18n'
 import { measureAmountWidth } from '@/lib/text-width'
-import { useFontScale } from '@/lib/use-font-scale'
+import { floorFontSize, useFontScale } from '@/lib/use-font-scale'
 import { useThemeColors } from '@/lib/use-theme-colors'
 import { groupDigits } from '@/lib/won'
 
@@ -78,10 +78,14 @@ export function AmountInput({
   const placeholder = groupDigits(placeholderValue)
   const textWidth = measureAmountWidth(text || placeholder)
   const signWidth = measureAmountWidth(currencySign)
-  const fontSize = Math.min(
-    baseFontSize * useFontScale(),
-    (availableWidth - CARET_WIDTH) / (textWidth + signWidth),
+  const fontSize = floorFontSize(
+    Math.min(
+      baseFontSize * useFontScale(),
+      (availableWidth - CARET_WIDTH) / (textWidth + signWidth),
+    ),
   )
+  // Android would pad the text to the font's bounding box, which is twice its size.
+  const fontStyle = { fontSize, includeFontPadding: false }
   const textClass = `font-strong ${TONE_CLASSES[text === '' ? 'muted-foreground' : tone]}`
 
   // The input fills the field and holds digits only. The sign is drawn over it, beside them.
@@ -112,7 +116,7 @@ export function AmountInput({
           onBlur={() => setIsFocused(false)}
           className={`w-full py-0 web:outline-none ${input} ${textClass}`}
           style={{
-            fontSize,
+            ...fontStyle,
             textAlign: isAlignedRight ? 'right' : 'left',
             paddingLeft: isAlignedRight ? 0 : inputPadding,
             paddingRight: isAlignedRight ? inputPadding : 0,
@@ -123,7 +127,7 @@ export function AmountInput({
           className="pointer-events-none absolute inset-y-0 justify-center"
           style={isAlignedRight ? { right: signOffset } : { left: signOffset }}
         >
-          <NativeText allowFontScaling={false} className={textClass} style={{ fontSize }}>
+          <NativeText allowFontScaling={false} className={textClass} style={fontStyle}>
             {currencySign}
           </NativeText>
         </View>

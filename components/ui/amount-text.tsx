@@ -2,13 +2,20 @@ import { useState } from 'react'
 import { Text as NativeText, View } from 'react-native'
 
 import { measureAmountWidth } from '@/lib/text-width'
-import { useFontScale } from '@/lib/use-font-scale'
+import { floorFontSize, useFontScale } from '@/lib/use-font-scale'
 
 import { TONE_CLASSES, type Tone } from './text'
 
 /** Room for rounding to device pixels. */
 const WIDTH_MARGIN = 2
 const LINE_HEIGHT_RATIO = 1.4
+
+const MIN_READABLE_FONT_SIZE = 10
+
+/** The `minWidth` for a box in a wrapping row: it moves to a new line before its amount is too small. */
+export function getReadableWidth(amountText: string): number {
+  return measureAmountWidth(amountText) * MIN_READABLE_FONT_SIZE
+}
 
 interface AmountTextProps {
   /** A formatted amount. */
@@ -49,7 +56,7 @@ export function AmountText({
         allowFontScaling={false}
         className={`${isStrong ? 'font-strong' : 'font-regular'} ${TONE_CLASSES[tone]}`}
         style={{
-          fontSize: fullFontSize * scale,
+          fontSize: floorFontSize(fullFontSize * scale),
           lineHeight: Math.round(fullFontSize * LINE_HEIGHT_RATIO),
         }}
       >

@@ -6,9 +6,9 @@ import { Icon, type IconName } from './icon'
 import { Text, type Tone } from './text'
 
 const VARIANTS = {
-  primary: { className: 'min-h-12 bg-primary px-4', tone: 'on-fill' },
-  secondary: { className: 'min-h-12 border border-border bg-card px-4', tone: 'foreground' },
-  danger: { className: 'min-h-12 bg-danger px-4', tone: 'on-fill' },
+  primary: { className: 'min-h-12 bg-primary px-3', tone: 'on-fill' },
+  secondary: { className: 'min-h-12 border border-border bg-card px-3', tone: 'foreground' },
+  danger: { className: 'min-h-12 bg-danger px-3', tone: 'on-fill' },
   link: { className: 'min-h-11 px-2', tone: 'sale' },
   dangerLink: { className: 'min-h-11 px-2', tone: 'purchase' },
 } satisfies Record<string, { className: string; tone: Tone }>

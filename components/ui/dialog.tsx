@@ -12,6 +12,7 @@ interface DialogProps {
 export function Dialog({ label, onRequestClose, children }: PropsWithChildren<DialogProps>) {
   const content = (
     <View
+      collapsable={false}
       onAccessibilityEscape={onRequestClose}
       className="flex-1 items-center justify-center bg-scrim px-6 py-16"
     >

@@ -1,4 +1,4 @@
-import { createContext, use, useEffect, useState, type PropsWithChildren } from 'react'
+import { createContext, use, useCallback, useEffect, useState, type PropsWithChildren } from 'react'
 import { AccessibilityInfo, Platform, Pressable, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { FullWindowOverlay } from 'react-native-screens'
@@ -68,6 +68,11 @@ function ToastView({ toast, onDismiss }: { toast: Toast; onDismiss(): void }) {
 
 export function ToastProvider({ children }: PropsWithChildren) {
   const [toast, setToast] = useState<Toast | null>(null)
+  const [toastCount, setToastCount] = useState(0)
+  const showToast = useCallback((nextToast: Toast) => {
+    setToast(nextToast)
+    setToastCount((count) => count + 1)
+  }, [])
 
   useEffect(() => {
     if (!toast) return
@@ -79,11 +84,11 @@ export function ToastProvider({ children }: PropsWithChildren) {
 
   const view = toast && <ToastView toast={toast} onDismiss={() => setToast(null)} />
   return (
-    <ToastContext value={setToast}>
+    <ToastContext value={showToast}>
       {children}
-      {/* iOS presents sheets above the root view; Android draws them inside it. */}
+      {/* iOS presents a sheet above the root view and earlier overlays, so each toast gets its own. */}
       {view && Platform.OS === 'ios' ? (
-        <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
+        <FullWindowOverlay key={toastCount} unstable_accessibilityContainerViewIsModal={false}>
           {view}
         </FullWindowOverlay>
       ) : (

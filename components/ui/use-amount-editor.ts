@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react'
+import { useMemo, useRef, useState } from 'react'
 import type { TextInputProps } from 'react-native'
 
 import { applyAmountEdit } from '@/lib/amount-editing'
@@ -13,8 +13,11 @@ interface Selection {
 export function useAmountEditor(value: string, onChange: (value: string) => void) {
   const text = groupDigits(value)
   const [stored, setStored] = useState<{ text: string; selection: Selection } | null>(null)
-  const selection =
-    stored?.text === text ? stored.selection : { start: text.length, end: text.length }
+  // A new object would move the caret on every render, and undo a select-all in progress.
+  const selection = useMemo(
+    () => (stored?.text === text ? stored.selection : { start: text.length, end: text.length }),
+    [stored, text],
+  )
   const reportedCaretIndex = useRef<number | undefined>(undefined)
 
   function commitEdit(editedText: string, caretIndex: number) {
@@ -44,6 +47,10 @@ export function useAmountEditor(value: string, onChange: (value: string) => void
     selection,
     onSelectionChange: ({ nativeEvent }) => {
       const { start, end } = nativeEvent.selection
+      // After a change, a phone reports the caret again, as an index into the unformatted text.
+      const isCausedByEdit = start === end && end === reportedCaretIndex.current
+      reportedCaretIndex.current = undefined
+      if (isCausedByEdit) return
       setStored({
         text,
         selection: { start: Math.min(start, text.length), end: Math.min(end, text.length) },
@@ -54,7 +61,6 @@ export function useAmountEditor(value: string, onChange: (value: string) => void
     },
     onChangeText: (editedText) => {
       commitEdit(editedText, reportedCaretIndex.current ?? inferCaretIndex(editedText))
-      reportedCaretIndex.current = undefined
     },
   }
 

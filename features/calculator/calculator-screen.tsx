@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react'
-import { ScrollView, useWindowDimensions, View } from 'react-native'
+import { ScrollView, View } from 'react-native'
 
 import { Card } from '@/components/layout/card'
 import { TabScreen } from '@/components/layout/tab-screen'
@@ -17,12 +17,10 @@ import { useI18n } from '@/lib/i18n'
 import { spellWonInKorean } from '@/lib/korean-amount'
 import { AMOUNT_BASES, type AmountBasis } from '@/lib/ledger'
 import { calculateAmounts } from '@/lib/vat'
+import { useScreenSize } from '@/lib/use-screen-size'
 
 import { Keypad } from './components/keypad'
 import { ResultRow } from './components/result-row'
-
-/** Below this window height, recording moves to the header to leave room for the keypad. */
-const COMPACT_HEIGHT = 740
 
 export function CalculatorScreen() {
   const { calculator, common, ledger } = useI18n().messages
@@ -33,7 +31,8 @@ export function CalculatorScreen() {
   const [amount, setAmount] = useState('')
   const result = amount === '' ? undefined : calculateAmounts(Number(amount), basis)
   const clearAmount = () => setAmount('')
-  const isCompact = useWindowDimensions().height < COMPACT_HEIGHT
+  // On a short screen, recording moves to the header to leave room for the keypad.
+  const { isShort } = useScreenSize()
   const recordAction = {
     icon: 'add-circle-outline',
     label: calculator.record,
@@ -52,14 +51,14 @@ export function CalculatorScreen() {
       accessory={
         <View className="flex-row items-center gap-1">
           <Badge label={calculator.rate} tint="sale" />
-          {isCompact && <IconButton tone="sale" iconSize={26} {...recordAction} />}
+          {isShort && <IconButton tone="sale" iconSize={26} {...recordAction} />}
         </View>
       }
     >
       <ScrollView
         className="grow-0"
         keyboardShouldPersistTaps="always"
-        contentContainerClassName={isCompact ? 'gap-1.5 px-4' : 'gap-3 px-4 pt-2'}
+        contentContainerClassName={isShort ? 'gap-1.5 px-4' : 'gap-3 px-4 pt-2'}
       >
         <SegmentedControl
           label={calculator.mode}
@@ -114,7 +113,7 @@ export function CalculatorScreen() {
         </Card>
       </ScrollView>
       <View className="grow justify-end px-4 py-2">
-        {!isCompact && (
+        {!isShort && (
           <View className="grow justify-center pb-2">
             <Button variant="link" {...recordAction} />
           </View>

@@ -63,12 +63,7 @@ export function CalendarScreen() {
         <ScrollView contentContainerClassName="gap-3 pb-20 pt-2">
           <MonthTotals summary={summary.data} />
           <MonthSwipeArea onShift={shiftShownMonth}>
-            <MonthGrid
-              month={month}
-              today={today}
-              sumsByDate={summary.data?.sumsByDate}
-              deadlines={deadlines}
-            />
+            <MonthGrid month={month} today={today} summary={summary.data} deadlines={deadlines} />
           </MonthSwipeArea>
           <View className="gap-3 px-4">
             {summary.data && <MonthCaption isEmpty={summary.data.isEmpty} />}

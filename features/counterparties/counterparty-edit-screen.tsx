@@ -1,9 +1,8 @@
 import { useState } from 'react'
-import { View } from 'react-native'
 
+import { SaveActions } from '@/components/layout/save-actions'
 import { ScreenScrollView } from '@/components/layout/screen-scroll-view'
 import { StackScreen } from '@/components/layout/stack-screen'
-import { Button } from '@/components/ui/button'
 import { Field } from '@/components/ui/field'
 import { TextInput } from '@/components/ui/text-input'
 import { useToast } from '@/components/ui/toast'
@@ -41,15 +40,11 @@ function CounterpartyForm({ counterparty }: CounterpartyProps) {
   })
 
   const footer = (
-    <View className="flex-row gap-2">
-      <Button variant="secondary" className="flex-1" label={common.cancel} onPress={leave} />
-      <Button
-        className="flex-1"
-        label={common.save}
-        isBusy={mutation.isPending}
-        onPress={() => mutation.mutate({ id: counterparty.id, name, businessNumber })}
-      />
-    </View>
+    <SaveActions
+      isSaving={mutation.isPending}
+      onSave={() => mutation.mutate({ id: counterparty.id, name, businessNumber })}
+      onCancel={leave}
+    />
   )
 
   return (

@@ -18,7 +18,7 @@ export interface Deadline extends ReturnKey {
 }
 
 /** In a year that the holiday package does not cover, only weekends and Labour Day are known. */
-function isWorkingDay(date: string): boolean {
+export function isWorkingDay(date: string): boolean {
   return (
     !WEEKEND_DAYS.includes(toLocalDate(date).getDay()) &&
     !date.endsWith(LABOUR_DAY_SUFFIX) &&

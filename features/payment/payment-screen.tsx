@@ -12,6 +12,7 @@ import type { ReturnKey, ReturnKind } from '@/features/filing/return-keys'
 import { useI18n } from '@/lib/i18n'
 import type { Period } from '@/lib/periods'
 import { useToday } from '@/platform/use-today'
+import { useScreenSize } from '@/lib/use-screen-size'
 
 import { DueBanner } from './components/due-banner'
 import { ResultCard } from './components/result-card'
@@ -52,6 +53,11 @@ export function PaymentScreen() {
   const today = useToday()
   const editor = usePeriodEditor(today)
   const { period, overview, draftFigures } = editor
+  const separator = useScreenSize().isNarrow ? '\n' : ' · '
+  const halfOptions = HALVES.map((half) => ({
+    value: half,
+    label: payment.halves[half].join(separator),
+  }))
 
   async function showWorksheet(worksheetPeriod: Period, kind?: ReturnKind) {
     const navigate = () => openWorksheet(worksheetPeriod, kind)
@@ -84,7 +90,7 @@ export function PaymentScreen() {
       <ScreenScrollView>
         <SegmentedControl
           label={payment.period}
-          options={HALVES.map((half) => ({ value: half, label: payment.halves[half] }))}
+          options={halfOptions}
           value={period.half}
           onChange={(half) => selectPeriod({ ...period, half })}
         />

@@ -3,7 +3,7 @@ import { MAX_NAME_LENGTH } from '../ledger'
 export const en = {
   title: 'Counterparties',
   searchLabel: 'Search counterparties',
-  searchPlaceholder: 'Name or business number',
+  searchPlaceholder: 'Name or number',
   lastUsed: (date: string) => `Last used ${date}`,
   empty: 'No counterparties yet',
   emptyDescription: 'A name that you type on a transaction is saved here.',
@@ -39,7 +39,7 @@ export const en = {
 export const ko: typeof en = {
   title: '거래처',
   searchLabel: '거래처 검색',
-  searchPlaceholder: '이름, 초성, 사업자등록번호',
+  searchPlaceholder: '이름, 초성, 사업자번호',
   lastUsed: (date) => `최근 사용 ${date}`,
   empty: '아직 거래처가 없어요',
   emptyDescription: '거래에 입력한 거래처가 여기에 모여요.',

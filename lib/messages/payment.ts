@@ -7,7 +7,7 @@ export const en = {
   earlierYears: 'Earlier years',
   laterYears: 'Later years',
   period: 'Period',
-  halves: { 1: 'Period 1 · Jan–Jun', 2: 'Period 2 · Jul–Dec' },
+  halves: { 1: ['Period 1', 'Jan–Jun'], 2: ['Period 2', 'Jul–Dec'] },
   results: { payable: 'Payable', refundable: 'Refundable', nothingDue: 'Nothing due' },
   returnResults: { payable: 'Payable', refundable: 'Refundable', nothingDue: 'Nothing due' },
   daysLeft: (count: number) =>
@@ -58,7 +58,7 @@ export const ko: typeof en = {
   earlierYears: '이전 연도',
   laterYears: '다음 연도',
   period: '과세기간',
-  halves: { 1: '1기 · 1~6월', 2: '2기 · 7~12월' },
+  halves: { 1: ['1기', '1~6월'], 2: ['2기', '7~12월'] },
   results: { payable: '예상 납부세액', refundable: '예상 환급세액', nothingDue: '낼 세금 없음' },
   returnResults: {
     payable: '납부할 세액',

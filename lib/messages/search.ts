@@ -1,7 +1,7 @@
 export const en = {
   title: 'Search',
   fieldLabel: 'Search transactions',
-  placeholder: 'Counterparty, memo or amount',
+  placeholder: 'Name, memo or amount',
   allTypes: 'All',
   period: 'Period',
   allTime: 'All time',

@@ -4,10 +4,11 @@ import { Text as NativeText, Pressable, View } from 'react-native'
 
 import { Icon } from '@/components/ui/icon'
 import { Text, TONE_CLASSES } from '@/components/ui/text'
+import { isWorkingDay } from '@/features/filing/deadlines'
 import { useI18n } from '@/lib/i18n'
 import type { TransactionType } from '@/lib/ledger'
 import { measureAmountWidth } from '@/lib/text-width'
-import { useFontScale } from '@/lib/use-font-scale'
+import { floorFontSize, useFontScale } from '@/lib/use-font-scale'
 
 const SUM_FONT_SIZE = 11
 const SUM_MARGIN = 4
@@ -29,7 +30,9 @@ function DaySum({ type, amount, cellWidth }: DaySumProps) {
   if (amount === undefined) return <View style={{ height: lineHeight }} />
 
   const text = formatCompactWon(amount)
-  const fontSize = Math.min(fullFontSize, (cellWidth - SUM_MARGIN) / measureAmountWidth(text))
+  const fontSize = floorFontSize(
+    Math.min(fullFontSize, (cellWidth - SUM_MARGIN) / measureAmountWidth(text)),
+  )
   return (
     <NativeText
       numberOfLines={1}
@@ -48,7 +51,8 @@ interface DayCellProps {
   salesSupply: bigint | undefined
   purchaseSupply: bigint | undefined
   isToday: boolean
-  isDayOff: boolean
+  /** Leaves out the two lines for the sums. */
+  isCondensed: boolean
   deadlineTitle: string | undefined
 }
 
@@ -58,7 +62,7 @@ export const DayCell = memo(function DayCell({
   salesSupply,
   purchaseSupply,
   isToday,
-  isDayOff,
+  isCondensed,
   deadlineTitle,
 }: DayCellProps) {
   const { messages, formatDate, formatWon } = useI18n()
@@ -73,7 +77,10 @@ export const DayCell = memo(function DayCell({
   function getNumberStyle() {
     if (isToday) return { fill: 'bg-primary', tone: 'on-fill' } as const
     if (deadlineTitle) return { fill: 'bg-warning-muted', tone: 'warning' } as const
-    return { fill: 'bg-transparent', tone: isDayOff ? 'muted-foreground' : 'foreground' } as const
+    return {
+      fill: 'bg-transparent',
+      tone: isWorkingDay(date) ? 'foreground' : 'muted-foreground',
+    } as const
   }
   const { fill, tone } = getNumberStyle()
 
@@ -82,7 +89,7 @@ export const DayCell = memo(function DayCell({
       role="button"
       aria-label={label.filter(Boolean).join(', ')}
       testID={`day-${date}`}
-      className="min-w-0 flex-1 items-center rounded-control py-1.5 active:bg-muted"
+      className="min-h-11 min-w-0 flex-1 items-center rounded-control py-1.5 active:bg-muted"
       onPress={() => router.navigate(`/day/${date}`)}
     >
       <View className={`h-7 w-7 items-center justify-center rounded-full ${fill}`}>
@@ -99,8 +106,8 @@ export const DayCell = memo(function DayCell({
           </View>
         )}
       </View>
-      <DaySum type="sale" amount={salesSupply} cellWidth={width} />
-      <DaySum type="purchase" amount={purchaseSupply} cellWidth={width} />
+      {!isCondensed && <DaySum type="sale" amount={salesSupply} cellWidth={width} />}
+      {!isCondensed && <DaySum type="purchase" amount={purchaseSupply} cellWidth={width} />}
     </Pressable>
   )
 })

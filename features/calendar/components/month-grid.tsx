@@ -3,8 +3,9 @@ import { useWindowDimensions, View } from 'react-native'
 import { Text } from '@/components/ui/text'
 import { listMonthWeeks } from '@/lib/dates'
 import { useI18n } from '@/lib/i18n'
+import { useScreenSize } from '@/lib/use-screen-size'
 
-import type { DaySums } from '../calendar-service'
+import type { MonthSummary } from '../calendar-service'
 import { DayCell } from './day-cell'
 
 const SIDE_MARGIN = 6
@@ -12,13 +13,15 @@ const SIDE_MARGIN = 6
 interface MonthGridProps {
   month: string
   today: string
-  sumsByDate: Record<string, DaySums> | undefined
+  summary: MonthSummary | undefined
   deadlines: readonly { date: string; title: string }[]
 }
 
-export function MonthGrid({ month, today, sumsByDate, deadlines }: MonthGridProps) {
+export function MonthGrid({ month, today, summary, deadlines }: MonthGridProps) {
   const { weekdays } = useI18n().messages.calendar
   const cellWidth = (useWindowDimensions().width - 2 * SIDE_MARGIN) / weekdays.length
+  // On a short screen this brings the hint under an empty month into view.
+  const isCondensed = useScreenSize().isShort && summary?.isEmpty === true
 
   return (
     <View style={{ paddingHorizontal: SIDE_MARGIN }}>
@@ -46,10 +49,10 @@ export function MonthGrid({ month, today, sumsByDate, deadlines }: MonthGridProp
                 key={weekday}
                 date={date}
                 width={cellWidth}
-                salesSupply={sumsByDate?.[date]?.sale}
-                purchaseSupply={sumsByDate?.[date]?.purchase}
+                salesSupply={summary?.sumsByDate[date]?.sale}
+                purchaseSupply={summary?.sumsByDate[date]?.purchase}
                 isToday={date === today}
-                isDayOff={weekday === 0 || weekday === 6}
+                isCondensed={isCondensed}
                 deadlineTitle={deadlines.find((deadline) => deadline.date === date)?.title}
               />
             ),

@@ -8,7 +8,7 @@ import type { MonthSummary } from '../calendar-service'
 export function MonthTotals({ summary }: { summary: MonthSummary | undefined }) {
   const { messages, formatWon } = useI18n()
   return (
-    <View className="flex-row gap-2 px-4">
+    <View className="flex-row flex-wrap gap-2 px-4">
       <MetricTile
         testID="month-sales"
         tint="sale"

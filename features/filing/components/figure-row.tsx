@@ -43,7 +43,7 @@ export function useFigureColumns(columns: { title: string; amounts: bigint[] }[]
 export function FigureHeader({ title, layout }: { title: string; layout: FigureColumns }) {
   return (
     <View className="flex-row items-center bg-muted py-2 pl-3">
-      <Text role="heading" size="caption" isStrong tone="muted-foreground" className="grow">
+      <Text role="heading" size="caption" isStrong tone="muted-foreground" className="grow pr-2">
         {title}
       </Text>
       {layout.columns.map((column) => (

@@ -1,6 +1,7 @@
 import { router } from 'expo-router'
 import { Pressable, View } from 'react-native'
 
+import { TYPE_FILLS, TypeLegend } from '@/components/data/type-legend'
 import { Text } from '@/components/ui/text'
 import { useI18n } from '@/lib/i18n'
 import { TRANSACTION_TYPES } from '@/lib/ledger'
@@ -9,7 +10,6 @@ import type { MonthSupply } from '../payment-service'
 
 const MAX_BAR_HEIGHT = 56
 const MIN_BAR_HEIGHT = 2
-const BAR_FILLS = { sale: 'bg-sale', purchase: 'bg-purchase' }
 
 /** A month whose sum is 0 or negative gets a grey stub. */
 function Bar({ amount, maximum, fill }: { amount: bigint; maximum: number; fill: string }) {
@@ -25,7 +25,7 @@ function Bar({ amount, maximum, fill }: { amount: bigint; maximum: number; fill:
 /** Sales and purchases of each month. Tapping a month opens it on the calendar. */
 export function MonthChart({ months }: { months: MonthSupply[] }) {
   const { messages, formatDate, formatWon } = useI18n()
-  const { payment, ledger } = messages
+  const { payment } = messages
   const maximum = Math.max(...months.flatMap((row) => [Number(row.sale), Number(row.purchase)]))
   const isEmpty = months.every(({ sale, purchase }) => sale === 0n && purchase === 0n)
 
@@ -46,7 +46,7 @@ export function MonthChart({ months }: { months: MonthSupply[] }) {
           >
             <View className="flex-row items-end gap-1">
               {TRANSACTION_TYPES.map((type) => (
-                <Bar key={type} amount={row[type]} maximum={maximum} fill={BAR_FILLS[type]} />
+                <Bar key={type} amount={row[type]} maximum={maximum} fill={TYPE_FILLS[type]} />
               ))}
             </View>
             <Text size="caption" tone="muted-foreground" numberOfLines={1}>
@@ -56,17 +56,8 @@ export function MonthChart({ months }: { months: MonthSupply[] }) {
         ))}
       </View>
       <View className="flex-row flex-wrap items-center justify-between gap-x-3 px-4">
-        <View className="flex-row gap-3">
-          {TRANSACTION_TYPES.map((type) => (
-            <View key={type} className="flex-row items-center gap-1">
-              <View className={`h-2 w-2 rounded-full ${BAR_FILLS[type]}`} />
-              <Text size="micro" tone="muted-foreground">
-                {type === 'sale' ? ledger.sales : ledger.purchases}
-              </Text>
-            </View>
-          ))}
-        </View>
-        <Text size="micro" tone="muted-foreground">
+        <TypeLegend />
+        <Text size="caption" tone="muted-foreground">
           {isEmpty ? payment.emptyChartHint : payment.chartHint}
         </Text>
       </View>

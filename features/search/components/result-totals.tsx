@@ -13,7 +13,7 @@ export function ResultTotals({ totals }: { totals: TypeTotals[] | undefined }) {
 
   return (
     <View className="gap-3">
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <MetricTile
           testID="result-sales"
           tint="sale"

@@ -16,16 +16,19 @@ import {
   MAX_MEMO_LENGTH,
   TRANSACTION_TYPES,
 } from '@/lib/ledger'
+import { useScreenSize } from '@/lib/use-screen-size'
 
 import type { FormValues } from '../transaction-form'
 import type { TransactionForm } from '../use-transaction-form'
 import { CounterpartyField } from './counterparty-field'
 import { DateField } from './date-field'
+import { SecondaryAction } from './secondary-action'
 import { TaxDetailsCard } from './tax-details-card'
 
 export function FormFields({ form }: { form: TransactionForm }) {
   const { common, ledger, transactions } = useI18n().messages
   const { values, errors, changeValues, refusalCount } = form
+  const { isNarrow } = useScreenSize()
   const amountRef = useRef<AmountInputHandle>(null)
   const counterpartyRef = useRef<TextInputHandle>(null)
   const memoRef = useRef<TextInputHandle>(null)
@@ -114,6 +117,7 @@ export function FormFields({ form }: { form: TransactionForm }) {
         />
       </Field>
       <TaxDetailsCard form={form} printedVatRef={printedVatRef} />
+      {isNarrow && <SecondaryAction form={form} />}
     </ScreenScrollView>
   )
 }
