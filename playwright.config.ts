@@ -9,6 +9,10 @@ const previewUrl = process.env.PREVIEW_URL
 
 export default defineConfig({
   testDir: 'e2e',
+  projects: [
+    { name: 'tests', testMatch: '*.spec.ts' },
+    { name: 'screenshots', testMatch: '*.screenshots.ts' },
+  ],
   timeout: 90_000,
   expect: { timeout: 15_000 },
   workers: 2,
@@ -17,6 +21,7 @@ export default defineConfig({
   use: {
     baseURL: previewUrl ?? `http://localhost:${PREVIEW_PORT}`,
     viewport: { width: 390, height: 844 },
+    actionTimeout: 30_000,
     isMobile: true,
     hasTouch: true,
     locale: 'en-US',

@@ -7,6 +7,9 @@ import { startAnalyticsServer } from './analytics-server'
 import { findLanAddress } from './lan-address'
 import { readServerEnvironment } from './server-environment'
 
+/** Loads a sample year into an empty ledger. Every other option goes to Expo. */
+const SAMPLE_OPTION = '--sample'
+
 function getApiUrl(listenHost: string | undefined, port: number): string {
   const host = listenHost === '0.0.0.0' ? findLanAddress(networkInterfaces()) : listenHost
   return `http://${host || '127.0.0.1'}:${port}`
@@ -14,10 +17,12 @@ function getApiUrl(listenHost: string | undefined, port: number): string {
 
 /** Runs Expo on this terminal, which it needs for the QR code, and returns its exit code. */
 async function runExpo(apiUrl: string | undefined): Promise<number> {
-  const expoArguments = [require.resolve('expo/bin/cli'), 'start', ...process.argv.slice(2)]
+  const expoOptions = process.argv.slice(2).filter((option) => option !== SAMPLE_OPTION)
+  const expoArguments = [require.resolve('expo/bin/cli'), 'start', ...expoOptions]
+  const sampleData = process.argv.includes(SAMPLE_OPTION) ? '1' : undefined
   const expo = spawn(process.execPath, expoArguments, {
     cwd: __dirname,
-    env: { EXPO_PUBLIC_API_URL: apiUrl, ...process.env },
+    env: { EXPO_PUBLIC_API_URL: apiUrl, EXPO_PUBLIC_SAMPLE_DATA: sampleData, ...process.env },
     stdio: 'inherit',
   })
   for (const signal of ['SIGINT', 'SIGTERM'] as const) {
