@@ -4,7 +4,7 @@ import { describe, expect, it } from 'vitest'
 
 import { createTestContext } from '@/test/test-context'
 
-import { writeWithoutForeignKeys } from './bulk-write'
+import { writeInBulk } from './bulk-write'
 import type { Database, Executor } from './database'
 import { importKeys, undoChunks } from './schema'
 
@@ -78,11 +78,11 @@ describe('Database', () => {
   })
 })
 
-describe('writeWithoutForeignKeys', () => {
+describe('writeInBulk', () => {
   it('does not check references', async () => {
     const { database } = await createTestContext()
 
-    await writeWithoutForeignKeys(database, insertOrphanKey)
+    await writeInBulk(database, insertOrphanKey)
 
     expect(await database.read(async (executor) => executor.$count(importKeys))).toBe(1)
   })
@@ -91,7 +91,7 @@ describe('writeWithoutForeignKeys', () => {
     const { database } = await createTestContext()
 
     const [, concurrentWrite] = await Promise.allSettled([
-      writeWithoutForeignKeys(database, insertChunkThenFail),
+      writeInBulk(database, insertChunkThenFail),
       database.write(insertOrphanKey),
     ])
 

@@ -1,6 +1,6 @@
 import { subDays } from 'date-fns/subDays'
 
-import { writeWithoutForeignKeys } from '@/db/bulk-write'
+import { writeInBulk } from '@/db/bulk-write'
 import type { Executor } from '@/db/database'
 import type { ServiceContext } from '@/db/service-context'
 import { getSettings, updateSettings } from '@/features/settings/settings-repository'
@@ -106,7 +106,7 @@ export function restoreBackup(
   backup: Backup,
   onProgress?: ProgressListener,
 ): Promise<void> {
-  return writeWithoutForeignKeys(context.database, async (executor) => {
+  return writeInBulk(context.database, async (executor) => {
     await keepLedgerCopy(executor, context.getNow())
     const backupStatus = { lastBackupAt: backup.exportedAt, changedSinceBackupAt: null }
     await replaceLedger(executor, backup, backupStatus, onProgress)
@@ -147,7 +147,7 @@ export function undoRestore(
   { backup, copy }: UndoPlan,
   onProgress?: ProgressListener,
 ): Promise<void> {
-  return writeWithoutForeignKeys(context.database, async (executor) => {
+  return writeInBulk(context.database, async (executor) => {
     await deleteCopiesFrom(executor, copy)
     await replaceLedger(executor, backup, copy.backupStatus, onProgress)
   })

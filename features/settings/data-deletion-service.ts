@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm'
 
-import { writeWithoutForeignKeys } from '@/db/bulk-write'
+import { writeInBulk } from '@/db/bulk-write'
 import { undoChunks } from '@/db/schema'
 import type { ServiceContext } from '@/db/service-context'
 import { deleteLedger } from '@/features/backup/ledger-repository'
@@ -27,7 +27,7 @@ export async function deleteAllData(
   context: ServiceContext,
   cleanup: DeletionCleanup,
 ): Promise<{ isComplete: boolean }> {
-  await writeWithoutForeignKeys(context.database, async (executor) => {
+  await writeInBulk(context.database, async (executor) => {
     await deleteLedger(executor)
     await executor.delete(undoChunks)
     await updateSettings(executor, {
