@@ -18,7 +18,7 @@ export interface BackupStore {
 }
 
 export interface PickedFile {
-  /** May be meaningless on Android. */
+  /** For display only: a file is recognised by its content. */
   name: string
   byteCount: number
   readBytes(): Promise<Uint8Array>

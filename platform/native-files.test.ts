@@ -20,6 +20,10 @@ vi.mock('expo-file-system', () => {
       this.uri = `${parent.uri}/${name}`
     }
     create() {}
+    list() {
+      const uris = [...contentByUri.keys()].filter((uri) => uri.startsWith(this.uri))
+      return uris.map((uri) => new File(this, uri.slice(this.uri.length + 1)))
+    }
     delete() {
       for (const uri of contentByUri.keys()) if (uri.startsWith(this.uri)) contentByUri.delete(uri)
     }
@@ -29,10 +33,12 @@ vi.mock('expo-file-system', () => {
     size = 2
     bytes = async () => Buffer.from(contentByUri.get(this.uri) ?? '')
     write = async (content: string) => contentByUri.set(this.uri, content)
-    async move(destination: File) {
-      await destination.write(contentByUri.get(this.uri) ?? '')
+    async copy(directory: Directory) {
+      await new File(directory, 'backup.json').write(contentByUri.get(this.uri) ?? '')
+    }
+    async move(directory: Directory) {
+      await this.copy(directory)
       this.delete()
-      this.uri = destination.uri
     }
   }
   return { Directory, File, Paths: { cache: { uri: 'cache' } } }

@@ -4,7 +4,7 @@ import { shareAsync } from 'expo-sharing'
 import { Platform } from 'react-native'
 
 import { getBackupFileName } from './backup-file-name'
-import { readBackupText, type FileServices, type PickedFile } from './files'
+import { MAX_BACKUP_BYTES, readBackupText, type FileServices, type PickedFile } from './files'
 
 const XLSX_TYPE = {
   mimeType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
@@ -24,18 +24,24 @@ async function writeExport(fileName: string, content: string | Uint8Array): Prom
   return file.uri
 }
 
+function describeFile(file: File): PickedFile {
+  return { name: file.name, byteCount: file.size, readBytes: () => file.bytes() }
+}
+
 /**
- * iOS hands over a copy in the temporary directory, which is moved to the cache directory.
- * Android hands over the user's own document, which must stay where it is.
+ * iOS hands over a temporary copy, which moves to the cache directory. Android hands over the
+ * user's own document, whose URI may tell neither its name nor its size, and a copy tells both.
  */
 async function toPickedFile(file: File): Promise<PickedFile> {
-  const { name, size } = file
-  if (Platform.OS === 'ios') {
-    const directory = getCacheDirectory()
-    directory.create({ idempotent: true })
-    await file.move(new File(directory, randomUUID()))
-  }
-  return { name, byteCount: size, readBytes: () => file.bytes() }
+  // Every reader refuses a file of this size, so it is not worth copying.
+  if (Platform.OS === 'android' && file.size > MAX_BACKUP_BYTES) return describeFile(file)
+
+  const directory = new Directory(getCacheDirectory(), randomUUID())
+  directory.create({ intermediates: true })
+  await (Platform.OS === 'ios' ? file.move(directory) : file.copy(directory))
+  const [copy] = directory.list()
+  if (!(copy instanceof File)) throw new Error(`No file was copied to ${directory.uri}`)
+  return describeFile(copy)
 }
 
 // The pickers filter by no MIME type, because Android reports `.json` as octet-stream.

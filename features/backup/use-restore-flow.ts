@@ -6,6 +6,7 @@ import type { ServiceContext } from '@/db/service-context'
 import { refreshQueries, useServiceContext, useStorageErrorToast } from '@/db/use-service'
 import { playLightHaptic } from '@/lib/haptics'
 import { useI18n } from '@/lib/i18n'
+import { yieldToRenderer } from '@/lib/yield-to-renderer'
 
 import type { ProgressListener } from './backup-format'
 import { describeProblem, InvalidBackupError } from './backup-problem'
@@ -21,10 +22,6 @@ interface RestoreFlowOptions<Plan> {
   applyPlan(context: ServiceContext, plan: Plan, onProgress: ProgressListener): Promise<void>
   successMessage: string
   failureMessage: string
-}
-
-function yieldToRenderer(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve))
 }
 
 /**
