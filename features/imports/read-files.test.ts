@@ -38,11 +38,12 @@ function createEncryptedWorkbook(): Uint8Array {
   return new Uint8Array(CFB.write(container, { type: 'array' }))
 }
 
-/** An `.xls` with `record` after its first one. */
+/** An `.xls` with `record` before its last one, where it moves no sheet. */
 function insertRecord(record: number[]): Uint8Array {
   const container = CFB.read(XLS, { type: 'array' })
   const stream = Array.from<number>(CFB.find(container, 'Workbook').content)
-  CFB.utils.cfb_add(container, 'Workbook', stream.toSpliced(20, 0, ...record))
+  const endRecordOffset = stream.lastIndexOf(0x0a)
+  CFB.utils.cfb_add(container, 'Workbook', stream.toSpliced(endRecordOffset, 0, ...record))
   return new Uint8Array(CFB.write(container, { type: 'array' }))
 }
 
@@ -156,6 +157,11 @@ describe('refusals', () => {
 })
 
 describe('damaged files', () => {
+  it('reads the values of an .xls whose array formula is damaged', async () => {
+    const bytes = insertRecord([0x21, 0, 2, 0, 0, 0])
+    expect((await readFirstList({ name: 'list.xls', bytes })).rows).toHaveLength(10)
+  })
+
   const mutations = fc.record({
     writes: fc.array(fc.tuple(fc.noBias(fc.nat()), fc.nat(255)), { minLength: 1, maxLength: 6 }),
     cutOffset: fc.option(fc.noBias(fc.nat()), { freq: 2 }),

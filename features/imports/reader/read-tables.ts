@@ -8,7 +8,7 @@ import type { Sheet } from '../layouts/sheet'
 import { hasTotalLabel } from '../layouts/stated-totals'
 import { assertIntactCompoundFile } from './compound-file'
 import { decodeText, readTextSheet } from './text-sheet'
-import { assertIntactRecords } from './workbook-records'
+import { removeFormulas } from './workbook-records'
 import { readWorkbookSheets } from './workbook-sheets'
 import { inflateArchive } from './zip-archive'
 
@@ -34,8 +34,7 @@ function readSheets(bytes: Uint8Array): Sheet[] {
     if (hasSignature(bytes, ZIP_SIGNATURE)) return readWorkbookSheets(inflateArchive(bytes))
     if (hasSignature(bytes, COMPOUND_FILE_SIGNATURE)) {
       assertIntactCompoundFile(bytes)
-      assertIntactRecords(bytes)
-      return readWorkbookSheets(bytes)
+      return readWorkbookSheets(removeFormulas(bytes))
     }
     const text = decodeText(bytes)
     return MARKUP_START.test(text) ? readWorkbookSheets(text.trimStart()) : [readTextSheet(text)]
