@@ -7,13 +7,13 @@ import { OPERATIONS, type OperationName } from './operations'
 
 async function runUntilKilled(name: OperationName, path: string, lastWriteNumber: number) {
   const connection = openNodeSqliteConnection(path)
-  // With a cache of one page, uncommitted pages spill into the database file.
-  await connection.execute('PRAGMA cache_size = 1')
   let writeCount = 0
   await OPERATIONS[name].run(
-    observeWrites(connection, () => {
+    observeWrites(connection, async () => {
       writeCount += 1
       if (writeCount === lastWriteNumber) process.kill(process.pid, 'SIGKILL')
+      // With one cached page, uncommitted pages spill into the file. A restore enlarges the cache.
+      await connection.execute('PRAGMA cache_size = 1')
     }),
   )
 }
