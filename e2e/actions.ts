@@ -32,6 +32,7 @@ export async function swipeLeft(element: Locator): Promise<void> {
   const STEP_COUNT = 10
   const STEP_WIDTH = 16
   const box = await element.boundingBox()
+  if (!box) throw new Error(`element must be visible, received ${element}`)
   const start = { x: box.x + box.width - 20, y: box.y + box.height / 2 }
   const session = await element.page().context().newCDPSession(element.page())
 

@@ -1,3 +1,5 @@
+import type { SQL } from 'drizzle-orm'
+
 import { insertRows } from '@/db/insert-rows'
 import { importKeys, type ImportKey, type Transaction } from '@/db/schema'
 import { writeLedger, type ServiceContext } from '@/db/service-context'
@@ -11,7 +13,9 @@ import {
   findLatestTransaction,
   findTransaction,
   listImportKeys,
+  listTransactionPage,
   upsertTransaction,
+  type PageCursor,
   type TransactionItem,
 } from './transaction-repository'
 import { TAX_DETAIL_DEFAULTS, transactionSchema } from './transaction-schema'
@@ -33,6 +37,19 @@ export function readTransaction(
   id: string,
 ): Promise<TransactionItem | null> {
   return context.database.read(async (executor) => (await findTransaction(executor, id)) ?? null)
+}
+
+export const TRANSACTION_PAGE_SIZE = 50
+
+/** Newest first. @param cursor null for the first page */
+export function readTransactionPage(
+  context: ServiceContext,
+  condition: SQL | undefined,
+  cursor: PageCursor | null,
+): Promise<TransactionItem[]> {
+  return context.database.read((executor) =>
+    listTransactionPage(executor, condition, { cursor, limit: TRANSACTION_PAGE_SIZE }),
+  )
 }
 
 /** Creates the transaction with `input.id`, or replaces it. Saving twice writes one record. */

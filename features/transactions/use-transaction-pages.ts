@@ -3,22 +3,18 @@ import type { SQL } from 'drizzle-orm'
 
 import { useServiceContext } from '@/db/use-service'
 
-import { listTransactionPage, type PageCursor } from './transaction-repository'
-
-export const TRANSACTION_PAGE_SIZE = 50
+import type { PageCursor } from './transaction-repository'
+import { readTransactionPage, TRANSACTION_PAGE_SIZE } from './transaction-service'
 
 /**
  * The transactions that satisfy a repository's condition, newest first, a page at a time.
  * @param queryKey must hold every value that `condition` depends on
  */
 export function useTransactionPages(queryKey: QueryKey, condition: SQL | undefined) {
-  const { database } = useServiceContext()
+  const context = useServiceContext()
   return useInfiniteQuery({
     queryKey,
-    queryFn: ({ pageParam: cursor }) =>
-      database.read((executor) =>
-        listTransactionPage(executor, condition, { cursor, limit: TRANSACTION_PAGE_SIZE }),
-      ),
+    queryFn: ({ pageParam }) => readTransactionPage(context, condition, pageParam),
     initialPageParam: null as PageCursor | null,
     getNextPageParam: (page) => (page.length === TRANSACTION_PAGE_SIZE ? page.at(-1) : null),
   })
