@@ -66,6 +66,11 @@ function createLongCsv(rowCount: number): string {
   return `${HEADER.join()}\n${`${SALE.join()}\n`.repeat(rowCount)}`
 }
 
+function createLongHtmlTable(rowCount: number): string {
+  const toRow = (cells: unknown[]) => `<tr><td>${cells.join('</td><td>')}</td></tr>`
+  return `<html><body><table>${toRow(HEADER)}${toRow(SALE).repeat(rowCount)}</table></body></html>`
+}
+
 describe('under a memory cap', { concurrent: true }, () => {
   it('refuses a backup above 100 MB', async () => {
     expect(await readInCappedProcess('backup', 100 * MEGABYTE + 1)).toBe('tooLarge')
@@ -80,6 +85,8 @@ describe('under a memory cap', { concurrent: true }, () => {
     ],
     ['a CSV of 500,000 rows', 'tooManyRows', () => createLongCsv(500_000)],
     ['an .xlsx of 150,000 rows', 'tooManyRows', () => createLongWorkbook(1, 150_000)],
+    ['an .xlsx of 12 sheets of 40,000 rows', 'tooManyRows', () => createLongWorkbook(12, 40_000)],
+    ['an HTML table of 200,000 rows', 'tooManyRows', () => createLongHtmlTable(200_000)],
   ])('refuses %s', async (_, expectedCause, createContent) => {
     expect(await readInCappedProcess('spreadsheet', createContent())).toBe(expectedCause)
   })

@@ -7,6 +7,7 @@ import type { Table } from '../layouts/layout'
 import type { Sheet } from '../layouts/sheet'
 import { hasTotalLabel } from '../layouts/stated-totals'
 import { assertIntactCompoundFile } from './compound-file'
+import { assertMarkupRowCount, ITEM_SHEET_NAME } from './row-count'
 import { decodeText, readTextSheet } from './text-sheet'
 import { removeFormulas } from './workbook-records'
 import { readWorkbookSheets } from './workbook-sheets'
@@ -16,8 +17,6 @@ const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04]
 const COMPOUND_FILE_SIGNATURE = [0xd0, 0xcf, 0x11, 0xe0]
 /** Some sites serve an HTML table or SpreadsheetML under the name `.xls`. */
 const MARKUP_START = /^\s*<(\?xml|!doctype|html|meta|table)/i
-/** Hometax's second sheet, which repeats the money of the first. */
-const ITEM_SHEET_NAME = '품목'
 
 export interface FileTables {
   tables: Table[]
@@ -37,7 +36,9 @@ function readSheets(bytes: Uint8Array): Sheet[] {
       return readWorkbookSheets(removeFormulas(bytes))
     }
     const text = decodeText(bytes)
-    return MARKUP_START.test(text) ? readWorkbookSheets(text.trimStart()) : [readTextSheet(text)]
+    if (!MARKUP_START.test(text)) return [readTextSheet(text)]
+    assertMarkupRowCount(text)
+    return readWorkbookSheets(text.trimStart())
   } catch (error) {
     if (error instanceof RefusalError) throw error
     // The libraries throw plain errors, and some plain strings.

@@ -1,11 +1,10 @@
 import { unzipSync, zipSync } from 'fflate'
 
 import { RefusalError } from '../file-refusal'
-import { BYTES_PER_MEGABYTE, MAX_SHEET_ROW_COUNT, MAX_UNPACKED_MEGABYTES } from '../import-limits'
+import { BYTES_PER_MEGABYTE, MAX_UNPACKED_MEGABYTES } from '../import-limits'
+import { assertArchiveRowCount } from './row-count'
 
 const WORKBOOK_PART = /^xl\/workbook\.|^content\.xml$/
-const WORKSHEET_PART = /^xl\/worksheets\/[^/]+\.xml$/
-const ROW_END_TAG = Array.from('</row>', (character) => character.charCodeAt(0))
 const ENCRYPTION_FLAG_OFFSET = 6
 
 /** Reads the archive's directory, and inflates nothing. */
@@ -18,17 +17,6 @@ function listEntries(bytes: Uint8Array): { name: string; originalSize: number }[
     },
   })
   return entries
-}
-
-/** Counts end tags, without decoding the XML. */
-function hasTooManyRows(xml: Uint8Array): boolean {
-  let rowCount = 0
-  let matchedLength = 0
-  for (let index = 0; index < xml.length && rowCount <= MAX_SHEET_ROW_COUNT; index += 1) {
-    matchedLength = xml[index] === ROW_END_TAG[matchedLength] ? matchedLength + 1 : 0
-    if (matchedLength === ROW_END_TAG.length) rowCount += 1
-  }
-  return rowCount > MAX_SHEET_ROW_COUNT
 }
 
 /**
@@ -45,8 +33,6 @@ export function inflateArchive(bytes: Uint8Array): Uint8Array {
   if (!entries.some(({ name }) => WORKBOOK_PART.test(name))) throw new RefusalError('unknownLayout')
 
   const parts = unzipSync(bytes)
-  for (const [name, content] of Object.entries(parts)) {
-    if (WORKSHEET_PART.test(name) && hasTooManyRows(content)) throw new RefusalError('tooManyRows')
-  }
+  assertArchiveRowCount(parts)
   return zipSync(parts, { level: 0 })
 }
