@@ -8,6 +8,8 @@ export interface ServiceContext {
   database: Database
   getNow(): Date
   createId(): string
+  /** A language code such as `ko`, for text that a service stores. */
+  getPhoneLanguage(): string | null
 }
 
 /** A write that changes what a backup holds. It starts the clock of the backup reminder. */

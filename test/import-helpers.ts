@@ -10,12 +10,9 @@ import {
 } from '@/features/imports/plan/plan-import'
 import { readFiles } from '@/features/imports/read-files'
 import { undoLastImport } from '@/features/imports/undo-import-service'
-import { messagesByLanguage } from '@/lib/messages'
 import type { PickedFile } from '@/platform/files'
 
 import type { NamedBytes } from './fake-files'
-
-const { offsetMemos } = messagesByLanguage.en.imports
 
 export type ImportChoices = Partial<ImportAnswers> & { options?: Partial<ListOptions> }
 
@@ -31,7 +28,7 @@ export async function createImportRequest(
   const { sources, refusals } = await readFiles(files.map(toPickedFile))
   if (refusals.length > 0) throw new Error(`Files were refused: ${JSON.stringify(refusals)}`)
   const lists = sources.map(({ table }) => readList(table, { ...DEFAULT_LIST_OPTIONS, ...options }))
-  return { lists, answers: { ...NO_ANSWERS, ...answers }, offsetMemos }
+  return { lists, answers: { ...NO_ANSWERS, ...answers } }
 }
 
 export async function readFirstList(file: NamedBytes, options?: Partial<ListOptions>) {
@@ -69,7 +66,7 @@ export async function importAnswering(
 }
 
 export function undoImport(context: ServiceContext) {
-  return undoLastImport(context, offsetMemos)
+  return undoLastImport(context)
 }
 
 /** Everything that an import can change, in a fixed order. */

@@ -8,7 +8,7 @@ import { calculateAmounts, calculateAmountsWithVat } from '@/lib/vat'
 export type TransactionFields = Partial<Omit<TransactionInput, 'totalAmount'>>
 
 /** Saves a sale of 100,000 on 2026-12-15, with the VAT at 10%, unless `fields` say otherwise. */
-export function addTransaction(context: ServiceContext, fields: TransactionFields = {}) {
+export function saveFields(context: ServiceContext, fields: TransactionFields = {}) {
   const { supplyAmount = 100_000, taxCategory = 'taxable' } = fields
   const usualVat = hasVat(taxCategory) ? calculateAmounts(supplyAmount, 'supply').vatAmount : 0
   return saveTransaction(context, {
@@ -22,6 +22,11 @@ export function addTransaction(context: ServiceContext, fields: TransactionField
     ...fields,
     ...calculateAmountsWithVat(supplyAmount, 'supply', fields.vatAmount ?? usualVat),
   })
+}
+
+/** Like saveFields, and returns only the transaction. */
+export async function addTransaction(context: ServiceContext, fields?: TransactionFields) {
+  return (await saveFields(context, fields)).transaction
 }
 
 export function readAllTransactions({ database }: ServiceContext) {

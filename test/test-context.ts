@@ -26,6 +26,7 @@ export async function createTestContext({
     database: await openDatabase(connection),
     getNow: () => new Date(time++),
     createId: () => randomUUID(),
+    getPhoneLanguage: () => 'en',
     setNow(localTime) {
       time = new Date(localTime).getTime()
     },

@@ -11,6 +11,8 @@ type MarkerKind =
   | 'typed'
   /** The list that it came from marked it 불공제. */
   | 'nonDeductible'
+  /** The user marked it 불공제 too, so an invoice does not make it deductible. */
+  | 'userNonDeductible'
   /** It subtracts card or cash-receipt sales that other entries already include. */
   | 'offset'
   /** It carries the user's answer about such an overlap. */
@@ -30,6 +32,10 @@ export function splitKey(key: string): string[] {
 
 export function hasKeyOfKind(keys: readonly string[], kind: KeyKind): boolean {
   return keys.some((key) => key.startsWith(kind + SEPARATOR))
+}
+
+export function isOffset(keys: readonly string[]): boolean {
+  return hasKeyOfKind(keys, 'offset')
 }
 
 /** 32-bit FNV-1a. It keeps names and memos out of the keys, and the keys short. */

@@ -19,6 +19,10 @@ export interface ImportRow {
   businessNumber: string | null
   /** Set by the app's own export. */
   transactionId: string | null
+  /** The row has one amount and no tax category, so its VAT at 10% is an assumption. */
+  isVatAssumed: boolean
+  /** The row's tax category is from a spreadsheet's cell, and not derived from its amounts. */
+  isCategoryStated: boolean
 }
 
 export type ProblemCause =

@@ -9,8 +9,10 @@ import { getNameKeys } from '@/lib/names'
 import { listCounterpartiesByIds, updateCounterparties, writeChanges } from './import-repository'
 import type { ProgressListener } from './import-repository'
 import { getDateRange } from './import-summary'
+import { readOffsetMemos } from './offset-service'
 import type { CounterpartyDirectory } from './plan/counterparty-directory'
 import { collectChanges, LedgerDraft, type DraftEntry } from './plan/ledger-draft'
+import { isAnswerKey } from './plan/overlap-answer'
 import { planImport, type ImportPlan, type ImportRequest } from './plan/plan-import'
 import { readSnapshot } from './snapshot-repository'
 import { saveUndoRecord, type ImportSummary, type UndoRecord } from './undo-record'
@@ -24,15 +26,17 @@ export async function previewImport(
   context: ServiceContext,
   request: ImportRequest,
 ): Promise<ImportPlan> {
-  const snapshot = await context.database.read((executor) =>
-    readSnapshot(executor, listRows(request)),
-  )
+  const { snapshot, memos } = await context.database.read(async (executor) => ({
+    snapshot: await readSnapshot(executor, listRows(request)),
+    memos: await readOffsetMemos(context, executor),
+  }))
   // These ids are never stored, and a real one costs a native call.
   let idCount = 0
   const createDraftId = () => `draft-${(idCount += 1)}`
   return planImport(
     new LedgerDraft(snapshot, context.getNow().toISOString(), createDraftId),
     request,
+    memos,
   )
 }
 
@@ -98,7 +102,8 @@ export function commitImport(
 
   return writeLedger(context, async (executor) => {
     const draft = new LedgerDraft(await readSnapshot(executor, rows), importedAt, context.createId)
-    const { addedCount, updatedCount, hasChanges } = planImport(draft, request)
+    const memos = await readOffsetMemos(context, executor)
+    const { addedCount, updatedCount, hasChanges } = planImport(draft, request, memos)
     const lastMonth = endDate ? getMonth(endDate) : null
     const summary = { importedAt, addedCount, updatedCount, lastMonth }
     if (!hasChanges) return summary
@@ -116,7 +121,7 @@ export function commitImport(
       createdIds: changes.created.map(({ id }) => id),
       changed: entries.flatMap(({ stored, isDeleted }) => (stored && !isDeleted ? [stored] : [])),
       deleted: entries.flatMap(({ stored, isDeleted }) => (stored && isDeleted ? [stored] : [])),
-      overlapMonths: draft.completeMonths,
+      addedAnswerKeys: changes.addedKeys.map(({ key }) => key).filter(isAnswerKey),
       ...counterpartyRecord,
     })
     return summary

@@ -1,17 +1,17 @@
-import { and, eq, inArray, or, sql, type SQL } from 'drizzle-orm'
+import { and, eq, exists, inArray, or, sql, type SQL } from 'drizzle-orm'
 
 import type { Executor } from '@/db/database'
 import { counterparties, importKeys, transactions } from '@/db/schema'
 import { isInDateRange, isInList } from '@/db/sql-expressions'
-import { getMonth, getMonthBounds, shiftDate, type DateRange } from '@/lib/dates'
+import { getMonth, getMonthBounds, shiftDate } from '@/lib/dates'
 
-import { buildKey, type KeyKind } from './import-keys'
+import { buildKey } from './import-keys'
 import type { ImportRow } from './import-row'
 import { getDateRange } from './import-summary'
 import { MAX_MATCH_DAY_COUNT } from './plan/find-matches'
+import type { CounterpartyIdentity } from './plan/counterparty-directory'
 import type { KeyedTransaction, LedgerSnapshot } from './plan/ledger-draft'
 
-const saleMonth = sql<string>`substr(${transactions.date}, 1, 7)`
 const isSale = eq(transactions.type, 'sale')
 
 const keysOfTransaction = sql`(
@@ -20,9 +20,15 @@ const keysOfTransaction = sql`(
 )`.mapWith((json: string) => JSON.parse(json) as string[])
 
 /** A literal GLOB prefix, unlike a bound one, is always a range of the primary key. */
-function isKeyOfKind(...kinds: KeyKind[]): SQL | undefined {
-  return or(...kinds.map((kind) => sql`${importKeys.key} glob ${sql.raw(`'${buildKey(kind)}*'`)}`))
+function hasKeyPrefix(...prefixes: string[]): SQL | undefined {
+  return or(...prefixes.map((prefix) => sql`${importKeys.key} glob ${sql.raw(`'${prefix}*'`)}`))
 }
+
+const isReceiptOrOffsetKey = hasKeyPrefix(
+  buildKey('cardSales'),
+  buildKey('cashReceipt', 'sale'),
+  buildKey('offset'),
+)
 
 function hasKey(executor: Executor, condition: SQL | undefined): SQL {
   const owners = executor.select({ id: importKeys.transactionId }).from(importKeys).where(condition)
@@ -40,48 +46,79 @@ export function listEntriesByIds(executor: Executor, ids: string[]): Promise<Key
   return listEntries(executor, isInList(transactions.id, ids))
 }
 
-/** The months in `range` that have imported card or cash-receipt sales, or offsets for them. */
-async function listReceiptMonths(executor: Executor, range: DateRange): Promise<string[]> {
-  const rows = await executor
-    .selectDistinct({ month: saleMonth })
-    .from(transactions)
-    .innerJoin(importKeys, eq(importKeys.transactionId, transactions.id))
-    .where(and(isInDateRange(range), isSale, isKeyOfKind('cardSales', 'cashReceipt', 'offset')))
-  return rows.map(({ month }) => month)
+export function listEntriesByKeys(executor: Executor, keys: string[]): Promise<KeyedTransaction[]> {
+  return listEntries(executor, hasKey(executor, isInList(importKeys.key, keys)))
 }
 
-/** Every sale of `months`, with the counterparties. */
+async function listCounterparties(
+  executor: Executor,
+  condition?: SQL,
+): Promise<CounterpartyIdentity[]> {
+  const { id, name, nameKey, businessNumber } = counterparties
+  return executor
+    .select({ id, name, nameKey, businessNumber })
+    .from(counterparties)
+    .where(condition)
+}
+
+function isSaleOfMonth(month: string): SQL | undefined {
+  return and(isInDateRange(getMonthBounds(month)), isSale)
+}
+
+/** Those of `months` that have imported card or cash-receipt sales, or offsets for them. */
+export async function filterReceiptMonths(executor: Executor, months: string[]): Promise<string[]> {
+  const selectKeys = (condition?: SQL) =>
+    executor
+      .select({ key: importKeys.key })
+      .from(importKeys)
+      .where(and(condition, isReceiptOrOffsetKey))
+  // One index lookup settles it for a ledger that has no such sales at all.
+  if (months.length === 0 || !(await selectKeys().limit(1).get())) return []
+
+  const isReceipt = exists(selectKeys(eq(importKeys.transactionId, transactions.id)))
+  const receiptMonths: string[] = []
+  for (const month of new Set(months)) {
+    const receipts = executor
+      .select({ id: transactions.id })
+      .from(transactions)
+      .where(and(isSaleOfMonth(month), isReceipt))
+    if (await receipts.limit(1).get()) receiptMonths.push(month)
+  }
+  return receiptMonths
+}
+
+async function readMonthsEntries(executor: Executor, months: string[]) {
+  const completeMonths = [...new Set(months)].sort()
+  // By key too, because the user may have moved the receipt with an answer to another month.
+  const isMarker = hasKeyPrefix(buildKey('offset'), buildKey('answer'))
+  const entryLists = [await listEntries(executor, hasKey(executor, isMarker))]
+  for (const month of completeMonths)
+    entryLists.push(await listEntries(executor, isSaleOfMonth(month)))
+  return { entries: entryLists.flat(), completeMonths }
+}
+
+/** Every sale of `months`, with their counterparties only. */
 export async function readMonthsSnapshot(
   executor: Executor,
   months: string[],
 ): Promise<LedgerSnapshot> {
-  const completeMonths = [...new Set(months)].sort()
-  // By key too, because the user may have moved an offset or a receipt to another month.
-  const entries = await listEntries(executor, hasKey(executor, isKeyOfKind('offset', 'answer')))
-  const salesByMonth: KeyedTransaction[][] = []
-  for (const month of completeMonths) {
-    salesByMonth.push(
-      await listEntries(executor, and(isInDateRange(getMonthBounds(month)), isSale)),
-    )
-  }
-  const { id, name, nameKey, businessNumber } = counterparties
-  return {
-    entries: entries.concat(salesByMonth.flat()),
-    counterparties: await executor
-      .select({ id, name, nameKey, businessNumber })
-      .from(counterparties),
-    completeMonths,
-  }
+  const { entries, completeMonths } = await readMonthsEntries(executor, months)
+  const ids = entries.flatMap(({ transaction }) => transaction.counterpartyId ?? [])
+  const isUsed = isInList(counterparties.id, ids)
+  return { entries, completeMonths, counterparties: await listCounterparties(executor, isUsed) }
 }
 
-async function listOverlapMonths(executor: Executor, rows: ImportRow[], range: DateRange) {
+/** The months with receipts, stored or in `rows`, whose sales a row or its match can change. */
+async function listOverlapMonths(executor: Executor, rows: ImportRow[]): Promise<string[]> {
   const sales = rows.filter((row) => row.content.type === 'sale')
-  if (sales.length === 0) return []
-  const storedMonths = await listReceiptMonths(executor, {
-    startDate: getMonthBounds(getMonth(range.startDate)).startDate,
-    endDate: getMonthBounds(getMonth(range.endDate)).endDate,
-  })
+  const months = [...new Set(sales.map((row) => row.content.date))]
+    .flatMap((date) => [
+      shiftDate(date, -MAX_MATCH_DAY_COUNT),
+      shiftDate(date, MAX_MATCH_DAY_COUNT),
+    ])
+    .map(getMonth)
   const receipts = sales.filter(({ kind }) => kind === 'cardSales' || kind === 'cashReceipt')
+  const storedMonths = await filterReceiptMonths(executor, months)
   return storedMonths.concat(receipts.map((row) => getMonth(row.content.date)))
 }
 
@@ -104,9 +141,10 @@ export async function readSnapshot(executor: Executor, rows: ImportRow[]): Promi
       and(isInDateRange(range), isInList(transactions.totalAmount, totals)),
     ),
   )
-  const snapshot = await readMonthsSnapshot(
-    executor,
-    await listOverlapMonths(executor, rows, range),
-  )
-  return { ...snapshot, entries: entries.concat(snapshot.entries) }
+  const overlaps = await readMonthsEntries(executor, await listOverlapMonths(executor, rows))
+  return {
+    entries: entries.concat(overlaps.entries),
+    counterparties: await listCounterparties(executor),
+    completeMonths: overlaps.completeMonths,
+  }
 }

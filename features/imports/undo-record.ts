@@ -25,8 +25,8 @@ export interface UndoRecord {
   /** The transactions that the import changed, or only gave a key, as they were before. */
   changed: KeyedTransaction[]
   deleted: KeyedTransaction[]
-  /** The months whose offsets the import recomputed. */
-  overlapMonths: string[]
+  /** The answers that the import stored, to tell them from those that the user gave later. */
+  addedAnswerKeys: string[]
   createdCounterparties: Pick<Counterparty, 'id' | 'name'>[]
   changedCounterparties: CounterpartyChange[]
 }

@@ -16,7 +16,6 @@ import type { ImportSummary } from './undo-record'
 
 /** The user's choices, and the dry run under them. */
 export function useImportPreview(sources: ImportSource[]) {
-  const { offsetMemos } = useI18n().messages.imports
   const previewId = useId()
   const [choices, setChoices] = useState({
     revision: 0,
@@ -36,7 +35,7 @@ export function useImportPreview(sources: ImportSource[]) {
     [sources, options],
   )
   const lists = useMemo(() => items.map((item) => item.list), [items])
-  const request: ImportRequest = { lists, answers, offsetMemos }
+  const request: ImportRequest = { lists, answers }
 
   return {
     request,

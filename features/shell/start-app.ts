@@ -1,4 +1,5 @@
 import { QueryClient } from '@tanstack/react-query'
+import { getLocales } from 'expo-localization'
 
 import { openDatabase } from '@/db/database'
 import type { ServiceContext } from '@/db/service-context'
@@ -32,7 +33,12 @@ export async function startApp(services: PlatformServices): Promise<StartedApp> 
   const connection = await services.openConnection()
   try {
     const database = await openDatabase(connection)
-    const context = { database, getNow: services.getNow, createId: services.createId }
+    const context = {
+      database,
+      getNow: services.getNow,
+      createId: services.createId,
+      getPhoneLanguage: () => getLocales()[0]?.languageCode ?? null,
+    }
     const queryClient = createQueryClient()
     queryClient.setQueryData(SETTINGS_QUERY_KEY, await initializeSettings(context))
     return { context, queryClient }

@@ -1,10 +1,20 @@
 import type { SQL } from 'drizzle-orm'
 
+import type { Executor } from '@/db/database'
 import { insertRows } from '@/db/insert-rows'
 import { importKeys, type ImportKey, type Transaction } from '@/db/schema'
 import { writeLedger, type ServiceContext } from '@/db/service-context'
 import { findCounterpartyByName } from '@/features/counterparties/counterparty-repository'
 import { recordCounterpartyUse } from '@/features/counterparties/counterparty-usage-service'
+import { isOffset } from '@/features/imports/import-keys'
+import {
+  listSaleMonths,
+  NO_OFFSET_UPDATE,
+  refreshOffsets,
+  refreshOffsetsAfterDeletion,
+  type OffsetUpdate,
+} from '@/features/imports/offset-service'
+import { isAnswerKey } from '@/features/imports/plan/overlap-answer'
 import { getSettings, updateSettings } from '@/features/settings/settings-repository'
 import type { TransactionType } from '@/lib/ledger'
 
@@ -26,10 +36,19 @@ export type TransactionInput = Omit<Transaction, 'counterpartyId' | 'createdAt' 
 
 export type UsualTaxDetails = Pick<Transaction, 'evidenceType' | 'taxCategory'>
 
+export interface SavedTransaction {
+  transaction: Transaction
+  /** An offset is computed from its month's sales, so only its memo was saved. */
+  isOffset: boolean
+  offsets: OffsetUpdate
+}
+
 /** Everything that undoing a deletion puts back. */
 export interface DeletedTransaction {
   transaction: Transaction
   importKeys: ImportKey[]
+  isOffset: boolean
+  offsets: OffsetUpdate
 }
 
 export function readTransaction(
@@ -52,16 +71,34 @@ export function readTransactionPage(
   )
 }
 
+async function isStoredOffset(executor: Executor, stored: Transaction): Promise<boolean> {
+  if (!stored.isCreditNote) return false
+  return isOffset((await listImportKeys(executor, stored.id)).map(({ key }) => key))
+}
+
+async function saveOffsetMemo(
+  executor: Executor,
+  { counterpartyName: _name, rowId: _rowId, ...stored }: TransactionItem,
+  changes: Pick<Transaction, 'memo' | 'updatedAt'>,
+): Promise<SavedTransaction> {
+  const transaction = transactionSchema.parse({ ...stored, ...changes })
+  await upsertTransaction(executor, transaction)
+  return { transaction, isOffset: true, offsets: NO_OFFSET_UPDATE }
+}
+
 /** Creates the transaction with `input.id`, or replaces it. Saving twice writes one record. */
 export function saveTransaction(
   context: ServiceContext,
   input: TransactionInput,
-): Promise<Transaction> {
+): Promise<SavedTransaction> {
   const { counterpartyName, ...fields } = input
   const now = context.getNow().toISOString()
 
   return writeLedger(context, async (executor) => {
     const stored = await findTransaction(executor, input.id)
+    if (stored && (await isStoredOffset(executor, stored))) {
+      return saveOffsetMemo(executor, stored, { memo: input.memo, updatedAt: now })
+    }
     const currentId = stored?.counterpartyId ?? null
     const transaction = transactionSchema.parse({
       ...fields,
@@ -76,7 +113,8 @@ export function saveTransaction(
     if (transaction.type === 'sale' && stored?.evidenceType !== transaction.evidenceType) {
       await updateSettings(executor, { lastSaleEvidence: transaction.evidenceType })
     }
-    return transaction
+    const offsets = await refreshOffsets(context, executor, listSaleMonths([stored, transaction]))
+    return { transaction, isOffset: false, offsets }
   })
 }
 
@@ -86,19 +124,26 @@ export function deleteTransaction(
   id: string,
 ): Promise<DeletedTransaction | null> {
   return writeLedger(context, async (executor) => {
-    const keys = await listImportKeys(executor, id)
+    const keyRows = await listImportKeys(executor, id)
     const transaction = await deleteTransactionRow(executor, id)
-    return transaction ? { transaction, importKeys: keys } : null
+    if (!transaction) return null
+    const keys = keyRows.map(({ key }) => key)
+    const offsets = await refreshOffsetsAfterDeletion(context, executor, { transaction, keys })
+    return { transaction, importKeys: keyRows, isOffset: isOffset(keys), offsets }
   })
 }
 
 export function undoTransactionDeletion(
   context: ServiceContext,
   deleted: DeletedTransaction,
-): Promise<void> {
+): Promise<OffsetUpdate> {
   return writeLedger(context, async (executor) => {
     await upsertTransaction(executor, deleted.transaction)
-    await insertRows(executor, importKeys, deleted.importKeys)
+    // An answer may be on another receipt by now, so refreshOffsets is what stores it again.
+    const keyRows = deleted.importKeys.filter(({ key }) => !isAnswerKey(key))
+    await insertRows(executor, importKeys, keyRows)
+    const months = listSaleMonths([deleted.transaction])
+    return refreshOffsets(context, executor, months, deleted.offsets.formerAnswers)
   })
 }
 

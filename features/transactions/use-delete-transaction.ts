@@ -2,6 +2,7 @@ import { useConfirmation } from '@/components/ui/confirm-dialog'
 import { useToast } from '@/components/ui/toast'
 import { useServiceMutation, useStorageErrorToast } from '@/db/use-service'
 import { useAnalytics } from '@/features/analytics/use-analytics'
+import { useOffsetFeedback } from '@/features/imports/use-offset-feedback'
 import { playLightHaptic } from '@/lib/haptics'
 import { useI18n } from '@/lib/i18n'
 import { applySign } from '@/lib/ledger'
@@ -16,10 +17,14 @@ export function useDeleteTransaction(onDeleted?: () => void) {
   const analytics = useAnalytics()
   const requestConfirmation = useConfirmation()
   const showToast = useToast()
+  const { describeUpdate, askOpenQuestions } = useOffsetFeedback()
   const showStorageError = useStorageErrorToast()
 
   const undo = useServiceMutation(undoTransactionDeletion, {
-    onSuccess: () => showToast({ message: transactions.restored }),
+    onSuccess(offsets) {
+      showToast({ message: transactions.restored, detail: describeUpdate(offsets) })
+      void askOpenQuestions(offsets)
+    },
   })
   const deletion = useServiceMutation(deleteTransaction, {
     onSuccess(deleted) {
@@ -29,8 +34,12 @@ export function useDeleteTransaction(onDeleted?: () => void) {
       analytics.track('transaction_deleted', {})
       showToast({
         message: transactions.deleted,
+        detail: deleted.isOffset
+          ? messages.imports.offsets.deleted
+          : describeUpdate(deleted.offsets),
         action: { label: common.undo, onPress: () => undo.mutate(deleted) },
       })
+      void askOpenQuestions(deleted.offsets)
     },
     onError: (error) => showStorageError(error, transactions.deleteFailed),
   })

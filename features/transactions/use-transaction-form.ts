@@ -5,6 +5,7 @@ import { useDiscardGuard } from '@/components/ui/use-discard-guard'
 import { useToast } from '@/components/ui/toast'
 import { useServiceContext, useServiceMutation, useServiceQuery } from '@/db/use-service'
 import { useAnalytics } from '@/features/analytics/use-analytics'
+import { useOffsetFeedback } from '@/features/imports/use-offset-feedback'
 import { playLightHaptic } from '@/lib/haptics'
 import { useI18n } from '@/lib/i18n'
 import { useToday } from '@/platform/use-today'
@@ -34,6 +35,7 @@ export function useTransactionForm(initialValues: FormValues, storedId: string |
   const { createId } = useServiceContext()
   const analytics = useAnalytics()
   const showToast = useToast()
+  const { describeUpdate, askOpenQuestions } = useOffsetFeedback()
   const today = useToday()
 
   function createDraft(values: FormValues, id = createId()): Draft {
@@ -56,10 +58,14 @@ export function useTransactionForm(initialValues: FormValues, storedId: string |
   const errors = validateValues(values)
 
   const mutation = useServiceMutation(saveTransaction, {
-    onSuccess({ date }) {
+    onSuccess({ transaction, isOffset, offsets }) {
       playLightHaptic()
       analytics.track('transaction_saved', { mode: isEditing ? 'edit' : 'create' })
-      showToast({ message: messages.transactions.saved(formatDate(date, 'monthDay')) })
+      showToast({
+        message: messages.transactions.saved(formatDate(transaction.date, 'monthDay')),
+        detail: isOffset ? messages.imports.offsets.memoOnly : describeUpdate(offsets),
+      })
+      void askOpenQuestions(offsets)
     },
   })
 

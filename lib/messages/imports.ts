@@ -77,6 +77,19 @@ export const en = {
   undoKept: (count: number) => `Kept ${formatNumber(count)} that you had edited.`,
   undoFailed: 'Could not undo the import',
   importFailed: 'Could not import',
+  offsets: {
+    question: {
+      card: 'Do your entries already include the card sales?',
+      cashReceipt: 'Do your entries already include the cash-receipt sales?',
+    },
+    changed: (amount: string) => `The offset for overlapping sales is now ${amount}.`,
+    removed: 'The offset for overlapping sales was removed.',
+    countedOnce: 'Overlapping sales are counted once',
+    countedSeparately: 'Counted as separate sales',
+    howToChange: 'To change this, import the card or cash-receipt file again.',
+    deleted: 'The sales that it offset now count as separate sales.',
+    memoOnly: 'An offset follows the month’s sales, so only its memo can be changed.',
+  },
   offsetMemos: {
     card: {
       entered: 'Offset: card sales already in your entries',
@@ -163,6 +176,19 @@ export const ko: typeof en = {
   undoKept: (count) => `직접 고친 ${formatNumber(count)}건은 그대로 두었어요.`,
   undoFailed: '되돌리지 못했어요',
   importFailed: '가져오지 못했어요',
+  offsets: {
+    question: {
+      card: '기록한 매출에 카드 매출이 이미 들어 있나요?',
+      cashReceipt: '기록한 매출에 현금영수증 매출이 이미 들어 있나요?',
+    },
+    changed: (amount) => `중복 차감액을 ${amount}으로 다시 계산했어요.`,
+    removed: '겹치는 매출이 없어져서 중복 차감을 지웠어요.',
+    countedOnce: '겹치는 매출은 한 번만 계산해요',
+    countedSeparately: '별도 매출로 계산해요',
+    howToChange: '바꾸려면 카드나 현금영수증 파일을 다시 가져와 주세요.',
+    deleted: '차감했던 매출은 이제 별도 매출로 계산해요.',
+    memoOnly: '중복 차감은 그달 매출에 맞춰 자동으로 계산해서, 메모만 바꿀 수 있어요.',
+  },
   offsetMemos: {
     card: {
       entered: '중복 차감: 기록한 매출에 포함된 카드 매출',

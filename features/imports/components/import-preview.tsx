@@ -15,7 +15,6 @@ import { useImportCommit, useImportPlan, useImportPreview } from '../use-import-
 import type { ImportPreviewState } from '../use-import-preview'
 import { getSourceName, ListCard } from './list-card'
 import { OverlapCard } from './overlap-card'
-import { PagedItems } from './paged-items'
 import { PlanTotals } from './plan-totals'
 import { PreviewFooter } from './preview-footer'
 import { ProblemSection } from './problem-section'
@@ -31,25 +30,22 @@ interface ImportPreviewProps {
   onImported(summary: ImportSummary): void
 }
 
-function PlanDetails({ plan, preview }: { plan: ImportPlan; preview: ImportPreviewState }) {
+function PlanQuestions({ plan, preview }: { plan: ImportPlan; preview: ImportPreviewState }) {
   const labels = useI18n().messages.imports.preview
-  const { lists, answers } = preview.request
+  const { answers } = preview.request
   return (
     <>
-      <PlanTotals plan={plan} lists={lists} />
       {plan.overlaps.length > 0 && (
         <Section title={labels.overlapTitle}>
-          <PagedItems
-            items={plan.overlaps}
-            renderItem={(question) => (
-              <OverlapCard
-                key={question.id}
-                question={question}
-                answer={answers.overlaps.get(question.id) ?? question.answer}
-                onAnswer={(answer) => preview.answerOverlap(question.id, answer)}
-              />
-            )}
-          />
+          {/* Not paged: confirming stores the answer to every question. */}
+          {plan.overlaps.map((question) => (
+            <OverlapCard
+              key={question.id}
+              question={question}
+              answer={answers.overlaps.get(question.id) ?? question.answer}
+              onAnswer={(answer) => preview.answerOverlap(question.id, answer)}
+            />
+          ))}
         </Section>
       )}
       {REVIEW_REASONS.map((reason) => (
@@ -85,11 +81,20 @@ export function ImportPreview({ files, onCancel, onImported }: ImportPreviewProp
     />
   )
 
+  const totals = planQuery.data ? (
+    <PlanTotals plan={planQuery.data} lists={preview.request.lists} />
+  ) : (
+    <QueryFallback query={planQuery} />
+  )
+  // The cards of several lists would push the totals off the screen.
+  const hasSeveralLists = files.sources.length > 1
+
   return (
     <StackScreen title={labels.title} subtitle={labels.subtitle} footer={footer}>
       <ScreenScrollView>
         <View className="grow gap-3" style={{ pointerEvents: isSaving ? 'none' : 'auto' }}>
           <RefusalNotices refusals={files.refusals} />
+          {hasSeveralLists && totals}
           {preview.items.map((item, index) => (
             <ListCard
               key={index}
@@ -97,16 +102,13 @@ export function ImportPreview({ files, onCancel, onImported }: ImportPreviewProp
               onChangeOptions={(options) => preview.setOptions(index, options)}
             />
           ))}
-          {planQuery.data ? (
-            <PlanDetails plan={planQuery.data} preview={preview} />
-          ) : (
-            <QueryFallback query={planQuery} />
-          )}
+          {!hasSeveralLists && totals}
+          {planQuery.data && <PlanQuestions plan={planQuery.data} preview={preview} />}
           {preview.items.map(({ source, list }, index) => (
             <ProblemSection
               key={index}
               problems={list.problems}
-              sourceName={files.sources.length > 1 ? getSourceName(source) : null}
+              sourceName={hasSeveralLists ? getSourceName(source) : null}
             />
           ))}
           {!preview.hasOpenQuestions && <RowSection lists={preview.request.lists} />}

@@ -62,7 +62,7 @@ export function OverlapCard({ question, answer, onAnswer }: OverlapCardProps) {
               <SegmentedControl
                 label={labels[`${name}Question`]}
                 options={options}
-                value={answer[field]}
+                value={answer[field] ?? question.answer[field]}
                 onChange={(isIncluded) => onAnswer({ ...answer, [field]: isIncluded })}
               />
             </View>

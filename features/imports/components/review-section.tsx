@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/text'
 import { useI18n } from '@/lib/i18n'
 
 import type { RowReview } from '../plan/apply-list'
+import { Note } from './list-notes'
 import { PagedItems } from './paged-items'
 
 /** Fewer reviews than this are quicker to answer one by one. */
@@ -24,7 +25,7 @@ interface ReviewSectionProps {
 function CaptionedRow({ caption, row }: { caption: string; row: TransactionSummary }) {
   return (
     <View>
-      <Text size="micro" isStrong tone="muted-foreground" className="z-10 -mb-1.5 px-3 pt-2.5">
+      <Text size="micro" isStrong tone="muted-foreground" className="z-10 -mb-1.5 px-4 pt-2.5">
         {caption}
       </Text>
       <TransactionRow showsDate transaction={row} />
@@ -34,7 +35,8 @@ function CaptionedRow({ caption, row }: { caption: string; row: TransactionSumma
 
 /** The rows that are doubtful for one reason, each beside the transaction that it would change. */
 export function ReviewSection({ reason, reviews, answers, onAnswer }: ReviewSectionProps) {
-  const labels = useI18n().messages.imports.preview
+  const { imports, ledger } = useI18n().messages
+  const labels = imports.preview
   if (reviews.length === 0) return null
   const { title, accept, decline } = labels.reviews[reason]
   const options = [
@@ -47,7 +49,7 @@ export function ReviewSection({ reason, reviews, answers, onAnswer }: ReviewSect
   return (
     <Section title={title}>
       {reviews.length >= MIN_BULK_ANSWER_COUNT && (
-        <Card className="gap-1.5 p-3">
+        <Card className="gap-1.5 px-4 py-3">
           <Text size="label" isStrong>
             {labels.answerAll(reviews.length)}
           </Text>
@@ -69,18 +71,24 @@ export function ReviewSection({ reason, reviews, answers, onAnswer }: ReviewSect
         renderItem={(review) => (
           <Card key={review.key}>
             <CaptionedRow caption={labels.inFile} row={review.incoming} />
-            <View className="mx-3 h-px bg-border" />
+            <View className="mx-4 h-px bg-border" />
             <CaptionedRow
               caption={review.isFromOtherList ? labels.inOtherFile : labels.inLedger}
               row={review.stored}
             />
-            <View className="px-3 pb-3">
+            <View className="gap-2 px-4 pb-3">
               <SegmentedControl
                 label={[title, review.incoming.counterpartyName, review.incoming.date].join(' ')}
                 options={options}
                 value={getAnswer(review)}
                 onChange={(isAccepted) => onAnswer([review.key], isAccepted)}
               />
+              {review.changedCategory && getAnswer(review) && (
+                <Note
+                  kind="warning"
+                  text={labels.changedCategory(ledger.taxCategories[review.changedCategory])}
+                />
+              )}
             </View>
           </Card>
         )}

@@ -11,6 +11,7 @@ import { useI18n } from '@/lib/i18n'
 import { useThemeColors } from '@/lib/use-theme-colors'
 
 import { readLastImport, undoLastImport } from '../undo-import-service'
+import { useOffsetFeedback } from '../use-offset-feedback'
 
 /** Renders nothing when there is no import to undo. */
 export function UndoImportCard({ onUndone }: { onUndone(): void }) {
@@ -20,13 +21,15 @@ export function UndoImportCard({ onUndone }: { onUndone(): void }) {
   const showToast = useToast()
   const showStorageError = useStorageErrorToast()
   const requestConfirmation = useConfirmation()
+  const { askOpenQuestions } = useOffsetFeedback()
   const { data: lastImport } = useServiceQuery(['last-import'], readLastImport)
-  const undo = useServiceMutation((context) => undoLastImport(context, labels.offsetMemos), {
-    onSuccess({ keptCount }) {
+  const undo = useServiceMutation(undoLastImport, {
+    onSuccess({ keptCount, offsets }) {
       playLightHaptic()
       const detail = keptCount > 0 ? labels.undoKept(keptCount) : undefined
       showToast({ message: labels.undone, detail })
       onUndone()
+      void askOpenQuestions(offsets)
     },
     onError: (error) => showStorageError(error, labels.undoFailed),
   })

@@ -7,6 +7,8 @@ import type { Entry } from './layout'
 /** What becomes a space: control characters, except that a memo keeps its line breaks. */
 const NAME_SPACING = /\p{Cc}+/gu
 const MEMO_SPACING = /(?!\n)\p{Cc}/gu
+/** With the `u` flag, this leaves surrogate pairs alone. */
+const LONE_SURROGATE = /[\uD800-\uDFFF]/gu
 
 function isTooLong(text: string, maxLength: number): boolean {
   return text.length > maxLength && countCharacters(text) > maxLength
@@ -21,7 +23,11 @@ export function shortenText(text: string, maxLength: number): string {
 
 /** Null for text with nothing visible. */
 function cleanText(text: string | undefined, spacing: RegExp, maxLength: number): string | null {
-  const cleaned = text?.normalize('NFC').replace(spacing, ' ').trim()
+  const cleaned = text
+    ?.replace(LONE_SURROGATE, '\uFFFD')
+    .normalize('NFC')
+    .replace(spacing, ' ')
+    .trim()
   return cleaned ? shortenText(cleaned, maxLength) : null
 }
 
@@ -48,6 +54,8 @@ export function convertEntry(entry: Entry, key: string): ImportRow {
     counterpartyName: cleanText(name, NAME_SPACING, MAX_NAME_LENGTH),
     businessNumber: entry.businessNumber ?? null,
     transactionId: entry.transactionId ?? null,
+    isVatAssumed: entry.isVatAssumed ?? false,
+    isCategoryStated: entry.isCategoryStated ?? false,
     content: {
       date: entry.date,
       type: entry.type,

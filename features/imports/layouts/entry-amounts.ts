@@ -3,7 +3,7 @@ import { calculateAmounts, calculateAmountsWithVat, type VatAmounts } from '@/li
 
 import type { Entry, OptionGetter } from './layout'
 
-export type TaxedAmounts = Pick<Entry, 'amounts' | 'taxCategory' | 'enteredBasis'>
+export type TaxedAmounts = Pick<Entry, 'amounts' | 'taxCategory' | 'enteredBasis' | 'isVatAssumed'>
 
 /** Splits an amount at the 10% rate. */
 export function splitAmount(amount: number, basis: AmountBasis): TaxedAmounts {

@@ -57,7 +57,9 @@ export interface Table {
 export interface Entry
   extends
     Partial<Pick<TransactionContent, 'enteredBasis' | 'isFixedAsset'>>,
-    Partial<Pick<ImportRow, 'businessNumber' | 'transactionId'>> {
+    Partial<
+      Pick<ImportRow, 'businessNumber' | 'transactionId' | 'isVatAssumed' | 'isCategoryStated'>
+    > {
   kind: ListKind
   /** With `kind`, what the row's key is made of. */
   identity: (string | number)[]

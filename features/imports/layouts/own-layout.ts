@@ -73,7 +73,8 @@ function resolveAmounts(
   const statedVat = hasBothAmounts ? roundToWon(total) - amount : vat && roundToWon(vat)
 
   if (statedVat === null && hasVat(statedCategory ?? 'taxable')) {
-    return { ...splitAmount(amount, enteredBasis), taxCategory: statedCategory ?? 'taxable' }
+    const taxCategory = statedCategory ?? 'taxable'
+    return { ...splitAmount(amount, enteredBasis), taxCategory, isVatAssumed: !statedCategory }
   }
   const amounts = calculateAmountsWithVat(amount, enteredBasis, statedVat ?? 0)
   return statedCategory
@@ -113,6 +114,8 @@ const createEntryReader: Layout['createEntryReader'] = (table, getOption) => {
       date,
       type,
       taxCategory: taxed.taxCategory,
+      isVatAssumed: taxed.isVatAssumed,
+      isCategoryStated: statedCategory !== null,
       amounts: applyCancellation(taxed.amounts, isCancelled),
       enteredBasis: readChoice(row, 'basis', vocabulary.BASIS_LABELS) ?? taxed.enteredBasis,
       evidenceType:

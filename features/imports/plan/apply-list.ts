@@ -1,12 +1,12 @@
 import type { TransactionSummary } from '@/components/data/transaction-row'
-import { hasVat } from '@/lib/ledger'
+import { hasVat, type TaxCategory } from '@/lib/ledger'
 
 import { hasKeyOfKind } from '../import-keys'
 import type { ImportRow } from '../import-row'
 import type { ImportList } from '../layouts/read-list'
 import { findMatches } from './find-matches'
 import type { DraftEntry, LedgerDraft } from './ledger-draft'
-import { getDecisionKey, isReceiptRow, listRowKeys, mergeRow } from './merge-row'
+import { getDecisionKey, getMergedCategory, isReceiptRow, listRowKeys, mergeRow } from './merge-row'
 
 /** A row that the user decides about. Accepting it changes the stored transaction. */
 export interface RowReview {
@@ -16,6 +16,8 @@ export interface RowReview {
   stored: TransactionSummary
   /** Whether `stored` is from an earlier list of this import, and so not saved yet. */
   isFromOtherList: boolean
+  /** The category that accepting a match gives the stored transaction, if it is another. */
+  changedCategory: TaxCategory | null
   isAccepted: boolean
 }
 
@@ -74,9 +76,11 @@ export function applyList(
   function addReview(
     reason: RowReview['reason'],
     row: ImportRow,
-    { transaction, stored }: DraftEntry,
+    entry: DraftEntry,
     isPreselected: boolean,
   ): boolean {
+    const { transaction, stored } = entry
+    const category = reason === 'match' ? getMergedCategory(entry, row) : null
     const storedName = draft.counterparties.getById(transaction.counterpartyId)?.name ?? null
     const isAccepted = answers.get(row.key) ?? isPreselected
     outcomes.reviewsByKey.set(row.key, {
@@ -85,6 +89,7 @@ export function applyList(
       incoming: { ...row.content, counterpartyName: row.counterpartyName },
       stored: { ...transaction, counterpartyName: storedName },
       isFromOtherList: stored === null,
+      changedCategory: category === transaction.taxCategory ? null : category,
       isAccepted,
     })
     return isAccepted

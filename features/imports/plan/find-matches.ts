@@ -1,4 +1,4 @@
-import { hasKeyOfKind } from '../import-keys'
+import { buildKey, hasKeyOfKind, isOffset } from '../import-keys'
 import type { ImportRow, TransactionContent } from '../import-row'
 import type { DraftEntry, LedgerDraft } from './ledger-draft'
 
@@ -21,13 +21,15 @@ function getAmountKey({ type, isCreditNote, totalAmount }: TransactionContent): 
 
 /** A monthly total, or an offset against one, is no single transaction. */
 function isMatchable({ keys }: DraftEntry): boolean {
-  return !hasKeyOfKind(keys, 'cardSales') && !hasKeyOfKind(keys, 'offset')
+  return !hasKeyOfKind(keys, 'cardSales') && !isOffset(keys)
 }
 
 function isFromAnotherList(row: ImportRow, entry: DraftEntry): boolean {
   if (!hasKeyOfKind(entry.keys, row.kind)) return true
   // A spreadsheet's key is its content, so a corrected memo or name gives the row a new key.
-  return row.kind === 'sheet' && row.content.date === entry.transaction.date
+  // The key starts with the row's date, which stays when an invoice moves the transaction's.
+  const prefix = buildKey('sheet', row.content.date, '')
+  return row.kind === 'sheet' && entry.keys.some((key) => key.startsWith(prefix))
 }
 
 /**

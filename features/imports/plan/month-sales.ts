@@ -4,7 +4,7 @@ import type { Transaction } from '@/db/schema'
 import { applySign, type EvidenceType } from '@/lib/ledger'
 import { calculateAmountsWithVat, type VatAmounts } from '@/lib/vat'
 
-import { hasKeyOfKind } from '../import-keys'
+import { hasKeyOfKind, isOffset } from '../import-keys'
 import type { DraftEntry, LedgerDraft } from './ledger-draft'
 
 export const RECEIPT_SOURCES = ['card', 'cashReceipt'] as const
@@ -69,7 +69,7 @@ export function groupSales(entries: DraftEntry[]): SalesGroup[] {
 }
 
 function getOrigin({ keys }: DraftEntry): ReceiptSource | 'invoice' | 'entered' | null {
-  if (hasKeyOfKind(keys, 'offset')) return null
+  if (isOffset(keys)) return null
   if (hasKeyOfKind(keys, 'cardSales')) return 'card'
   if (!hasKeyOfKind(keys, 'cashReceipt'))
     return hasKeyOfKind(keys, 'invoice') ? 'invoice' : 'entered'

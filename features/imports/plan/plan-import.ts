@@ -19,7 +19,6 @@ export const NO_ANSWERS: ImportAnswers = { reviews: new Map(), overlaps: new Map
 export interface ImportRequest {
   lists: ImportList[]
   answers: ImportAnswers
-  offsetMemos: OffsetMemos
 }
 
 export interface ImportPlan {
@@ -37,8 +36,12 @@ export interface ImportPlan {
 }
 
 /** Applies the request to `draft`, and returns what the preview shows about it. */
-export function planImport(draft: LedgerDraft, request: ImportRequest): ImportPlan {
-  const { lists, answers, offsetMemos } = request
+export function planImport(
+  draft: LedgerDraft,
+  request: ImportRequest,
+  memos: OffsetMemos,
+): ImportPlan {
+  const { lists, answers } = request
   const outcomes: RowOutcomes = { newCount: 0, knownCount: 0, reviewsByKey: new Map() }
   for (const list of lists) applyList(draft, list, answers.reviews, outcomes)
   const reviews = [...outcomes.reviewsByKey.values()]
@@ -49,7 +52,11 @@ export function planImport(draft: LedgerDraft, request: ImportRequest): ImportPl
     ...reviews.map((review) => review.stored),
   ].filter(({ type }) => type === 'sale')
   const months = new Set(touchedSales.map(({ date }) => getMonth(date)))
-  const overlaps = reconcileOverlaps(draft, months, answers.overlaps, offsetMemos)
+  const overlaps = reconcileOverlaps(draft, months, {
+    answers: answers.overlaps,
+    memos,
+    isShown: true,
+  })
 
   const declinedMatches = reviews.filter(
     ({ reason, isAccepted }) => reason === 'match' && !isAccepted,

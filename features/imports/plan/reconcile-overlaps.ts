@@ -5,17 +5,34 @@
  */
 
 import { getMonth, getMonthBounds } from '@/lib/dates'
-import { hasVat } from '@/lib/ledger'
-import { calculateAmounts, calculateAmountsWithVat, type VatAmounts } from '@/lib/vat'
 
 import { buildKey } from '../import-keys'
 import type { DraftEntry, LedgerDraft, TransactionFields } from './ledger-draft'
 import { addAmounts, classifySales, getGroupId, groupSales, sumGroupTotals } from './month-sales'
-import { RECEIPT_SOURCES, type ReceiptSource, type SalesGroup } from './month-sales'
-import { readOverlapAnswer, writeOverlapAnswer, type OverlapAnswer } from './overlap-answer'
+import {
+  RECEIPT_SOURCES,
+  type MonthSales,
+  type ReceiptSource,
+  type SalesGroup,
+} from './month-sales'
+import {
+  findOverlapAnswer,
+  getQuestionId,
+  UNASKED_ANSWER,
+  writeOverlapAnswer,
+} from './overlap-answer'
+import type { AnswerChanges, OffsetReason, OverlapAnswer } from './overlap-answer'
+import { NO_AMOUNTS, takeOtherCategories, takeSameCategory } from './take-overlap'
 
 /** The memo of an offset, in the app's language. */
-export type OffsetMemos = Record<ReceiptSource, { entered: string; invoiced: string }>
+export type OffsetMemos = Record<ReceiptSource, Record<OffsetReason, string>>
+
+export interface ReconcileOptions {
+  answers: AnswerChanges
+  memos: OffsetMemos
+  /** Whether the user sees the questions, and so accepts what is preselected in them. */
+  isShown: boolean
+}
 
 /** The totals include VAT. */
 export interface OverlapQuestion {
@@ -28,35 +45,6 @@ export interface OverlapQuestion {
   invoicedTotal: number
   answer: OverlapAnswer
   offsetTotal: number
-}
-
-const NO_AMOUNTS = calculateAmountsWithVat(0, 'supply', 0)
-
-/** The smaller of the two, with its own split, so that no won is gained or lost by rounding. */
-function getCommonPart(left: VatAmounts, right: VatAmounts): VatAmounts {
-  const { supplyAmount, vatAmount } = left.totalAmount < right.totalAmount ? left : right
-  if (supplyAmount < 1) return NO_AMOUNTS
-  return calculateAmountsWithVat(supplyAmount, 'supply', Math.max(0, vatAmount))
-}
-
-/** Takes what `receipts` and `groups` have in common out of both, up to `limit` with VAT. */
-function takeOverlap(receipts: SalesGroup, groups: SalesGroup[], limit = Infinity): SalesGroup[] {
-  const parts: SalesGroup[] = []
-  for (const group of groups) {
-    if (group.taxCategory !== receipts.taxCategory) continue
-    const remainingLimit = limit - sumGroupTotals(parts)
-    let amounts = getCommonPart(receipts.amounts, group.amounts)
-    if (amounts.totalAmount > remainingLimit) {
-      amounts = hasVat(group.taxCategory)
-        ? calculateAmounts(remainingLimit, 'total')
-        : calculateAmountsWithVat(remainingLimit, 'total', 0)
-    }
-    if (amounts.totalAmount === 0) continue
-    receipts.amounts = addAmounts(receipts.amounts, amounts, -1)
-    group.amounts = addAmounts(group.amounts, amounts, -1)
-    parts.push({ ...group, amounts })
-  }
-  return parts
 }
 
 function replaceOffsets(
@@ -75,81 +63,122 @@ function replaceOffsets(
   }
 }
 
-function reconcileMonth(
+/** The month's questions, before anything is offset. It stores their answers. */
+function listQuestions(
   draft: LedgerDraft,
-  { month, sales }: { month: string; sales: DraftEntry[] },
-  answers: ReadonlyMap<string, OverlapAnswer>,
-  memos: OffsetMemos,
-): OverlapQuestion[] {
-  const { receipts, takings, namedSales, invoices } = classifySales(draft, sales)
-  const takingsTotal = sumGroupTotals(takings)
-  const namedSalesTotal = sumGroupTotals(namedSales)
-  const invoicesTotal = sumGroupTotals(invoices)
-  const offsets = new Map<string, TransactionFields>()
+  month: string,
+  sales: MonthSales,
+  { answers, isShown }: ReconcileOptions,
+): Omit<OverlapQuestion, 'offsetTotal'>[] {
+  const takingsTotal = sumGroupTotals(sales.takings)
+  const namedSalesTotal = sumGroupTotals(sales.namedSales)
+  const invoicesTotal = sumGroupTotals(sales.invoices)
+  const hasOtherSales = Math.max(takingsTotal, namedSalesTotal, invoicesTotal) > 0
 
-  function addOffset(source: ReceiptSource, reason: 'entered' | 'invoiced', part: SalesGroup) {
-    const { amounts, ...taxFields } = part
-    const key = buildKey('offset', month, source, reason, getGroupId(part))
-    offsets.set(key, {
-      ...taxFields,
-      ...addAmounts(offsets.get(key) ?? NO_AMOUNTS, amounts),
-      date: getMonthBounds(month).endDate,
-      type: 'sale',
-      enteredBasis: 'total',
-      memo: memos[source][reason],
-      isFixedAsset: false,
-      isCreditNote: true,
-    })
-  }
+  return RECEIPT_SOURCES.flatMap((source) => {
+    const [firstReceipt] = sales.receipts[source]
+    if (!firstReceipt) return []
+    const id = getQuestionId(month, source)
+    const receiptTotal = sumGroupTotals(groupSales(sales.receipts[source]))
+    const mayOverlap = receiptTotal > 0 && hasOtherSales
+    const isAsked = isShown && mayOverlap
 
-  const questions = RECEIPT_SOURCES.flatMap((source): OverlapQuestion[] => {
-    const [firstReceipt] = receipts[source]
-    const receiptGroups = groupSales(receipts[source])
-    const receiptTotal = sumGroupTotals(receiptGroups)
-    const hasOtherSales = Math.max(takingsTotal, namedSalesTotal, invoicesTotal) > 0
-    if (!firstReceipt || receiptTotal <= 0 || !hasOtherSales) return []
-
-    const id = `${month}/${source}`
-    const answer = answers.get(id) ?? readOverlapAnswer(draft, month, source)
-    writeOverlapAnswer(draft, firstReceipt, { month, source, answer })
-    const invoiced = answer.isInNamedSales ? invoices : [...invoices, ...namedSales]
-    const entered = [answer.isInTakings ? takings : [], answer.isInNamedSales ? namedSales : []]
-
-    let remainingInvoiced = answer.invoicedAmount
-    for (const group of receiptGroups) {
-      // An invoice outranks a receipt, so this part comes off line 3 and line 1 stays whole.
-      for (const { amounts } of takeOverlap(group, invoiced, remainingInvoiced)) {
-        addOffset(source, 'invoiced', { ...group, amounts })
-        remainingInvoiced -= amounts.totalAmount
-      }
-      // This part comes off the entries' own lines, and the receipts reach line 3.
-      for (const part of takeOverlap(group, entered.flat())) addOffset(source, 'entered', part)
+    const answer = {
+      ...UNASKED_ANSWER,
+      ...findOverlapAnswer(draft, month, source),
+      ...answers.get(id),
+    }
+    if (isAsked && takingsTotal > 0) answer.isInTakings ??= true
+    if (isShown ? isAsked : answers.has(id)) {
+      writeOverlapAnswer(draft, firstReceipt, { month, source, answer })
     }
     const invoicedTotal = invoicesTotal + (answer.isInNamedSales ? 0 : namedSalesTotal)
-    const offsetTotal = receiptTotal - sumGroupTotals(receiptGroups)
-    const totals = { receiptTotal, takingsTotal, namedSalesTotal, invoicedTotal, offsetTotal }
-    return [{ id, month, source, answer, ...totals }]
+    const totals = { receiptTotal, takingsTotal, namedSalesTotal, invoicedTotal }
+    return mayOverlap ? [{ id, month, source, answer, ...totals }] : []
   })
-
-  replaceOffsets(draft, month, offsets)
-  return questions
 }
 
-/**
- * Brings the offsets of `months` up to date, and returns what they depend on.
- * @param answers by question id; a question without one keeps its stored or default answer
- */
+/** An invoice outranks a receipt, so these parts come off line 3 and line 1 stays whole. */
+function takeInvoiced(receiptGroups: SalesGroup[], sales: MonthSales, answer: OverlapAnswer) {
+  const invoiced = sales.invoices.concat(answer.isInNamedSales ? [] : sales.namedSales)
+  const parts: SalesGroup[] = []
+  for (const takeOverlap of [takeSameCategory, takeOtherCategories]) {
+    for (const group of receiptGroups) {
+      const taken = takeOverlap(group, invoiced, answer.invoicedAmount - sumGroupTotals(parts))
+      parts.push(...taken.map(({ amounts }) => ({ ...group, amounts })))
+    }
+  }
+  return parts
+}
+
+function listIncludingSales(sales: MonthSales, answer: OverlapAnswer): SalesGroup[] {
+  return [
+    answer.isInTakings ? sales.takings : [],
+    answer.isInNamedSales ? sales.namedSales : [],
+  ].flat()
+}
+
+function reconcileMonth(
+  draft: LedgerDraft,
+  month: string,
+  entries: DraftEntry[],
+  options: ReconcileOptions,
+): OverlapQuestion[] {
+  const sales = classifySales(draft, entries)
+  const offsets = new Map<string, TransactionFields>()
+
+  function addOffsets(source: ReceiptSource, reason: OffsetReason, parts: SalesGroup[]) {
+    for (const part of parts) {
+      const { amounts, ...taxFields } = part
+      const key = buildKey('offset', month, source, reason, getGroupId(part))
+      offsets.set(key, {
+        ...taxFields,
+        ...addAmounts(offsets.get(key) ?? NO_AMOUNTS, amounts),
+        date: getMonthBounds(month).endDate,
+        type: 'sale',
+        enteredBasis: 'total',
+        memo: options.memos[source][reason],
+        isFixedAsset: false,
+        isCreditNote: true,
+      })
+    }
+  }
+
+  const overlaps = listQuestions(draft, month, sales, options).map((question) => ({
+    question,
+    receiptGroups: groupSales(sales.receipts[question.source]),
+  }))
+  for (const { question, receiptGroups } of overlaps) {
+    addOffsets(question.source, 'invoiced', takeInvoiced(receiptGroups, sales, question.answer))
+  }
+  // Entries of the receipts' category give up the overlap, and the receipts reach line 3. What
+  // then remains in common with other entries, such as exempt takings, comes off the receipts.
+  for (const takeOverlap of [takeSameCategory, takeOtherCategories]) {
+    for (const { question, receiptGroups } of overlaps) {
+      const including = listIncludingSales(sales, question.answer)
+      const parts = receiptGroups.flatMap((group) => takeOverlap(group, including))
+      addOffsets(question.source, 'entered', parts)
+    }
+  }
+
+  replaceOffsets(draft, month, offsets)
+  return overlaps.map(({ question, receiptGroups }) => ({
+    ...question,
+    offsetTotal: question.receiptTotal - sumGroupTotals(receiptGroups),
+  }))
+}
+
+/** Brings the offsets of `months` up to date, and returns what they depend on. */
 export function reconcileOverlaps(
   draft: LedgerDraft,
   months: ReadonlySet<string>,
-  answers: ReadonlyMap<string, OverlapAnswer>,
-  memos: OffsetMemos,
+  options: ReconcileOptions,
 ): OverlapQuestion[] {
   const allSales = draft.listEntries().filter(({ transaction }) => transaction.type === 'sale')
   return draft.completeMonths
     .filter((month) => months.has(month))
     .flatMap((month) => {
       const sales = allSales.filter(({ transaction }) => getMonth(transaction.date) === month)
-      return reconcileMonth(draft, { month, sales }, answers, memos)
+      return reconcileMonth(draft, month, sales, options)
     })
 }
