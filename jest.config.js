@@ -11,13 +11,14 @@ const transformedPackages = [
 
 const SOURCE_PATTERN = '\\.[jt]sx?$'
 
-/** The preset's transform, with `import()` compiled too: Metro does that, and Jest does not. */
+/** The preset's transform, with what Metro adds: the React Compiler and `import()`. */
 function createTransform(platform) {
   const [babelJest, options] = require(`jest-expo/${platform}/jest-preset`).transform[
     SOURCE_PATTERN
   ]
+  const caller = { ...options.caller, supportsReactCompiler: true }
   const plugins = ['@babel/plugin-transform-dynamic-import']
-  return { [SOURCE_PATTERN]: [babelJest, { ...options, plugins }] }
+  return { [SOURCE_PATTERN]: [babelJest, { ...options, caller, plugins }] }
 }
 
 const createProject = (platform) => ({
@@ -35,6 +36,6 @@ const createProject = (platform) => ({
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
   // The first test of a run fills the transform cache.
-  testTimeout: 400_000,
+  testTimeout: 180_000,
   workerIdleMemoryLimit: '2GB',
 }

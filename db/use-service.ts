@@ -42,10 +42,10 @@ export function refreshQueries(queryClient: QueryClient): Promise<void> {
 export function useStorageErrorToast(): (error: unknown, message?: string) => void {
   const { common } = useI18n().messages
   const showToast = useToast()
-  return (error, message = common.writeFailed) =>
+  return (error, message) =>
     showToast({
       isError: true,
-      message,
+      message: message ?? common.writeFailed,
       detail: isDiskFullError(error) ? common.diskFullDetail : common.writeFailedDetail,
     })
 }

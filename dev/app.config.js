@@ -7,6 +7,7 @@ module.exports = {
   scheme: expo.scheme,
   orientation: expo.orientation,
   userInterfaceStyle: expo.userInterfaceStyle,
+  experiments: expo.experiments,
   icon: '../assets/icon.png',
   platforms: ['ios', 'android', 'web'],
   web: { output: 'single', favicon: '../assets/icon.png' },

@@ -28,7 +28,9 @@ export function CalendarScreen() {
   const currentMonth = getMonth(today)
   const month = params.month && isValidMonth(params.month) ? params.month : currentMonth
   const summary = useMonthSummary(month)
-  const deadlines = useMonthDeadlines(month)
+  // The grid changes together with its sums, so that its cells render once.
+  const gridMonth = summary.data?.month ?? month
+  const deadlines = useMonthDeadlines(gridMonth)
 
   const showMonth = (nextMonth: string) => router.setParams({ month: nextMonth })
   const shiftShownMonth = (monthCount: number) => showMonth(shiftMonth(month, monthCount))
@@ -63,7 +65,12 @@ export function CalendarScreen() {
         <ScrollView contentContainerClassName="gap-3 pb-20 pt-2">
           <MonthTotals summary={summary.data} />
           <MonthSwipeArea onShift={shiftShownMonth}>
-            <MonthGrid month={month} today={today} summary={summary.data} deadlines={deadlines} />
+            <MonthGrid
+              month={gridMonth}
+              today={today}
+              summary={summary.data}
+              deadlines={deadlines}
+            />
           </MonthSwipeArea>
           <View className="gap-3 px-4">
             {summary.data && <MonthCaption isEmpty={summary.data.isEmpty} />}

@@ -9,6 +9,7 @@ import { calculatePayment } from '@/lib/vat'
 export type DaySums = Partial<Record<TransactionType, bigint>>
 
 export interface MonthSummary {
+  month: string
   sumsByDate: Record<string, DaySums>
   salesSupply: bigint
   purchaseSupply: bigint
@@ -27,6 +28,7 @@ export function readMonthSummary(context: ServiceContext, month: string): Promis
       sumsByDate[date] = { ...sumsByDate[date], [type]: supplyAmount }
     }
     return {
+      month,
       sumsByDate,
       salesSupply: addTotalsOfType(dailyTotals, 'sale').supplyAmount,
       purchaseSupply: addTotalsOfType(dailyTotals, 'purchase').supplyAmount,

@@ -36,7 +36,7 @@ function DayTotals({ date }: { date: string }) {
             {type === 'sale' ? messages.ledger.sales : messages.ledger.purchases}
           </Text>
           <AmountText fontSize={13} tone={type}>
-            {formatWon(sums[type] ?? 0n)}
+            {formatWon(sums[type] ?? 0)}
           </AmountText>
         </View>
       ))}
@@ -65,7 +65,8 @@ function DayTransactions({ date }: { date: string }) {
       <FlatList
         nestedScrollEnabled
         data={items}
-        windowSize={5}
+        initialNumToRender={8}
+        windowSize={3}
         ItemSeparatorComponent={Divider}
         renderItem={({ item }) => (
           <SwipeableTransactionRow transaction={item} onDelete={requestDeletion} />

@@ -1,5 +1,4 @@
 import { router } from 'expo-router'
-import { memo } from 'react'
 import { Text as NativeText, Pressable, View } from 'react-native'
 
 import { Icon } from '@/components/ui/icon'
@@ -30,9 +29,8 @@ function DaySum({ type, amount, cellWidth }: DaySumProps) {
   if (amount === undefined) return <View style={{ height: lineHeight }} />
 
   const text = formatCompactWon(amount)
-  const fontSize = floorFontSize(
-    Math.min(fullFontSize, (cellWidth - SUM_MARGIN) / measureAmountWidth(text)),
-  )
+  const fittingFontSize = (cellWidth - SUM_MARGIN) / measureAmountWidth(text)
+  const fontSize = floorFontSize(Math.min(fullFontSize, fittingFontSize))
   return (
     <NativeText
       numberOfLines={1}
@@ -56,7 +54,7 @@ interface DayCellProps {
   deadlineTitle: string | undefined
 }
 
-export const DayCell = memo(function DayCell({
+export function DayCell({
   date,
   width,
   salesSupply,
@@ -65,13 +63,17 @@ export const DayCell = memo(function DayCell({
   isCondensed,
   deadlineTitle,
 }: DayCellProps) {
-  const { messages, formatDate, formatWon } = useI18n()
+  const { messages, formatDate, formatWon, formatCompactWon } = useI18n()
+  const dayNumber = Number(date.slice(8))
+  const shownSums = [salesSupply, purchaseSupply].filter((sum) => sum !== undefined)
   const label = [
     formatDate(date, 'dayTitle'),
     isToday && messages.calendar.today,
     salesSupply !== undefined && `${messages.ledger.sales} ${formatWon(salesSupply)}`,
     purchaseSupply !== undefined && `${messages.ledger.purchases} ${formatWon(purchaseSupply)}`,
     deadlineTitle,
+    // Voice control finds a button by the text that it shows.
+    shownSums.length > 0 && [dayNumber, ...shownSums.map(formatCompactWon)].join(' · '),
   ]
 
   function getNumberStyle() {
@@ -98,7 +100,7 @@ export const DayCell = memo(function DayCell({
           tone={tone}
           maxFontSizeMultiplier={1.2}
         >
-          {Number(date.slice(8))}
+          {dayNumber}
         </Text>
         {deadlineTitle !== undefined && (
           <View className="absolute -right-2 -top-0.5">
@@ -110,4 +112,4 @@ export const DayCell = memo(function DayCell({
       {!isCondensed && <DaySum type="purchase" amount={purchaseSupply} cellWidth={width} />}
     </Pressable>
   )
-})
+}
