@@ -102,7 +102,7 @@ export function TransactionRow({
   return (
     <Pressable
       role="button"
-      aria-label={[title, amount, `${ledger.vat} ${vat}`, ...details, evidence, ...taxFlags]
+      aria-label={[title, ...details, evidence, ...taxFlags, amount, `${ledger.vat} ${vat}`]
         .filter(Boolean)
         .join(', ')}
       onPress={() => void onPress()}

@@ -66,7 +66,7 @@ describe('the worksheet', () => {
   it('opens the transactions behind a line', async () => {
     await renderWorksheet()
 
-    await press('Transactions of (3) Card, cash receipt')
+    await press(/^Transactions of \(3\) Card, cash receipt/)
 
     expect(screen.getByText('Shop till')).toBeOnTheScreen()
     expect(screen.queryByText('Hanbit Trading')).toBeNull()
@@ -117,7 +117,7 @@ describe('the worksheet', () => {
     await renderWorksheet()
 
     await press(/^Tax invoice summary/)
-    await press('Transactions of Daon Studio')
+    await press(/^Transactions of Daon Studio/)
 
     expect(screen.getByText(/Logo/)).toBeOnTheScreen()
     expect(screen.queryByText(/Catalog/)).toBeNull()

@@ -90,8 +90,7 @@ function RowLabel({ label, caption, layout, isTotal, onOpen }: FigureRowProps) {
   return (
     <Pressable
       role="button"
-      aria-label={filing.showTransactions(label)}
-      accessibilityHint={caption}
+      aria-label={filing.showTransactions(caption ? `${label}, ${caption}` : label)}
       onPress={() => onOpen()}
       className={`min-h-11 active:bg-muted ${className}`}
     >
