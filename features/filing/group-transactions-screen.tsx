@@ -38,7 +38,7 @@ function GroupTransactions({ group, range, counterpartyId }: GroupTransactionsPr
   const { messages } = useI18n()
   const { filing } = messages
   const pages = useTransactionPages(
-    ['groupTransactions', { group, range, counterpartyId }],
+    ['group-transactions', { group, range, counterpartyId }],
     isInGroup(group, range, counterpartyId),
   )
 

@@ -84,7 +84,7 @@ function SummaryTable({ rows, onOpen }: SummaryTableProps) {
 function InvoiceSummary({ range }: { range: DateRange }) {
   const { filing, ledger } = useI18n().messages
   const [type, setType] = useState<TransactionType>('sale')
-  const query = useServiceQuery(['invoiceSummary', type, range], (context) =>
+  const query = useServiceQuery(['invoice-summary', type, range], (context) =>
     readInvoiceSummary(context, type, range),
   )
   const rows = query.isError ? undefined : query.data

@@ -3,5 +3,5 @@ import { useServiceQuery } from '@/db/use-service'
 import { readVatReturns } from './vat-return-service'
 
 export function useVatReturns() {
-  return useServiceQuery(['vatReturns'], readVatReturns)
+  return useServiceQuery(['vat-returns'], readVatReturns)
 }

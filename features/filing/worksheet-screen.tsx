@@ -108,7 +108,7 @@ export function WorksheetScreen() {
   const period = resolvePeriodParam(params.period, today)
   const periodId = getPeriodId(period)
   const requestedKind = RETURN_KINDS.find((kind) => kind === params.kind)
-  const query = useServiceQuery(['filingSources', periodId], (context) =>
+  const query = useServiceQuery(['filing-sources', periodId], (context) =>
     readFilingSources(context, period),
   )
 

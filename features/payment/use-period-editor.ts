@@ -51,7 +51,7 @@ export function usePeriodEditor(today: string) {
   useDraftGuard(draft, routePeriod, discardDraft)
 
   const period = draft?.period ?? routePeriod
-  const query = useServiceQuery(['periodOverview', getPeriodId(period)], (context) =>
+  const query = useServiceQuery(['period-overview', getPeriodId(period)], (context) =>
     readPeriodOverview(context, period),
   )
   const overview = query.isError ? undefined : query.data

@@ -10,7 +10,7 @@ import { measureAmountWidth } from '@/lib/text-width'
 import { floorFontSize, useFontScale } from '@/lib/use-font-scale'
 
 const SUM_FONT_SIZE = 11
-const SUM_MARGIN = 4
+const SUM_MARGIN = 8
 
 interface DaySumProps {
   type: TransactionType

@@ -40,7 +40,7 @@ export function MonthGrid({ month, today, summary, deadlines }: MonthGridProps) 
       </View>
       {/* Keyed by position, so that a change of month updates the cells without remounting. */}
       {listMonthWeeks(month).map((week, weekIndex) => (
-        <View key={weekIndex} className="flex-row border-t border-border py-0.5">
+        <View key={weekIndex} className="flex-row border-t border-border py-1">
           {week.map((date, weekday) =>
             date === null ? (
               <View key={weekday} className="flex-1" />

@@ -22,7 +22,7 @@ export function PreliminaryOfferRow({
   const { messages, formatWon } = useI18n()
   const { payment, ledger } = messages
   const { data: offer } = useServiceQuery(
-    ['preliminaryOffer', getPeriodId(period)],
+    ['preliminary-offer', getPeriodId(period)],
     (context) => readPreliminaryOffer(context, period),
     { enabled: preliminaryPaid === 0 },
   )

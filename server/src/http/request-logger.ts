@@ -6,7 +6,7 @@ export function createRequestLogger(logger: Logger): RequestHandler {
   return (request, response, next) => {
     const startTime = performance.now()
     response.on('finish', () => {
-      // Express types `route` as any. It is undefined when no route matched.
+      // Express leaves `route` untyped. It is undefined when no route matched.
       const route = request.route as { path: string } | undefined
       logger.info(
         {
