@@ -4,6 +4,7 @@ import { updateSettings } from '@/features/settings/settings-repository'
 import { createFakeAnalyticsSink } from '@/test/fake-analytics-sink'
 import type { NamedBytes } from '@/test/fake-files'
 import {
+  createCardPurchaseFile,
   createCardSalesFile,
   createInvoiceFile,
   createTextFile,
@@ -98,6 +99,22 @@ describe('the import screen', () => {
     await flushUpdates()
     await press('Save changes')
     expect(await readAllTransactions(context)).toHaveLength(20)
+  })
+
+  it('says that a match makes a typed purchase non-deductible', async () => {
+    await addTransaction(context, { type: 'purchase', counterpartyName: '한빛상사' })
+    await pickFiles([createCardPurchaseFile([{ label: '불공제' }])])
+    expect(screen.getByText(/Its tax category becomes “No.*deductible”/)).toBeOnTheScreen()
+  })
+
+  it.each([
+    ['after the card of one file', [INVOICE], ['list.xls', 'New']],
+    ['before the cards of several', [INVOICE, INVOICE], ['New', 'list.xls', 'list.xls']],
+  ])('shows the counts %s', async (_, files, expected) => {
+    await pickFiles(files)
+    expect(screen.getAllByText(/^(New|list\.xls)$/).map(({ children }) => children[0])).toEqual(
+      expected,
+    )
   })
 
   it('adds card sales in full when the user calls them separate', async () => {

@@ -32,7 +32,7 @@ export function useOffsetFeedback() {
       const isInTakings = await requestConfirmation({
         title: labels.question[source],
         message: [
-          `${formatDate(month, 'yearMonth')} · ${preview.withVat}`,
+          `${formatDate(month, 'yearMonth')} · ${preview.bases.total}`,
           `${preview.sources[source]}: ${formatWon(receiptTotal)}`,
           `${preview.takings}: ${formatWon(takingsTotal)}`,
         ].join('\n'),

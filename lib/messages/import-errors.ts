@@ -24,8 +24,8 @@ export const en = {
   cell: (address: string, text: string) => (text ? `Cell ${address}: ${text}` : `Cell ${address}`),
   problems: {
     missingDate: 'The date is missing.',
-    invalidDate: 'This is not a date. Write it like 2026-07-01.',
-    ambiguousDate: 'The year, month and day are unclear. Write the date like 2026-07-01.',
+    invalidDate: 'This is not a date.\nWrite it like 2026-07-01.',
+    ambiguousDate: 'The year, month and day are unclear.\nWrite it like 2026-07-01.',
     missingAmount: 'The amount is missing.',
     invalidAmount: 'This is not an amount in won.',
     ambiguousAmount: 'The separator could be a decimal point. Write the amount like 1,234.',
@@ -66,8 +66,8 @@ export const ko: typeof en = {
   cell: (address, text) => (text ? `${address} 셀: ${text}` : `${address} 셀`),
   problems: {
     missingDate: '날짜가 비어 있어요.',
-    invalidDate: '날짜가 아니에요. 2026-07-01처럼 적어 주세요.',
-    ambiguousDate: '연·월·일을 구분할 수 없어요. 2026-07-01처럼 적어 주세요.',
+    invalidDate: '날짜가 아니에요.\n2026-07-01처럼 적어 주세요.',
+    ambiguousDate: '연·월·일을 구분할 수 없어요.\n2026-07-01처럼 적어 주세요.',
     missingAmount: '금액이 비어 있어요.',
     invalidAmount: '원 단위 금액이 아니에요.',
     ambiguousAmount: '소수점인지 자릿수 구분인지 알 수 없어요. 1,234처럼 적어 주세요.',

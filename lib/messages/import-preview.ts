@@ -69,6 +69,8 @@ export const en = {
   takingsQuestion: 'Do your entries already include them?',
   namedSales: 'Entered as invoices',
   namedSalesQuestion: 'Are these daily takings that include them?',
+  areTakings: 'Yes, takings',
+  areInvoices: 'No, invoices',
   included: 'Already included',
   separate: 'Separate sales',
   invoicedSales: 'Invoiced sales',
@@ -83,6 +85,7 @@ export const en = {
   confirmUpdates: 'Save changes',
   nothingNew: 'Nothing to add',
   saving: 'Importing',
+  savingSubtitle: 'Keep the app open until it is done',
 }
 
 export const ko: typeof en = {
@@ -147,7 +150,9 @@ export const ko: typeof en = {
   takings: '직접 기록한 매출',
   takingsQuestion: '기록한 매출에 이미 들어 있나요?',
   namedSales: '거래처별 매출',
-  namedSalesQuestion: '세금계산서가 아니라, 위 매출까지 합쳐 적은 하루 매출인가요?',
+  namedSalesQuestion: '위 매출까지 합쳐 적은 하루 매출인가요?',
+  areTakings: '네, 하루 매출',
+  areInvoices: '아니요, 세금계산서',
   included: '이미 포함됨',
   separate: '별도 매출',
   invoicedSales: '세금계산서 매출',
@@ -158,4 +163,5 @@ export const ko: typeof en = {
   confirmUpdates: '변경 내용 저장',
   nothingNew: '추가할 거래 없음',
   saving: '가져오는 중',
+  savingSubtitle: '끝날 때까지 앱을 닫지 말아 주세요',
 }

@@ -90,9 +90,16 @@ export function ImportPreview({ files, onCancel, onImported }: ImportPreviewProp
   const hasSeveralLists = files.sources.length > 1
 
   return (
-    <StackScreen title={labels.title} subtitle={labels.subtitle} footer={footer}>
+    <StackScreen
+      title={labels.title}
+      subtitle={isSaving ? labels.preview.savingSubtitle : labels.subtitle}
+      footer={footer}
+    >
       <ScreenScrollView>
-        <View className="grow gap-3" style={{ pointerEvents: isSaving ? 'none' : 'auto' }}>
+        <View
+          className={`grow gap-3 ${isSaving ? 'opacity-50' : 'opacity-100'}`}
+          style={{ pointerEvents: isSaving ? 'none' : 'auto' }}
+        >
           <RefusalNotices refusals={files.refusals} />
           {hasSeveralLists && totals}
           {preview.items.map((item, index) => (

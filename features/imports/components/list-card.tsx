@@ -5,6 +5,7 @@ import { Card } from '@/components/layout/card'
 import { IconTile } from '@/components/ui/icon-tile'
 import { Text } from '@/components/ui/text'
 import { useI18n } from '@/lib/i18n'
+import { useScreenSize } from '@/lib/use-screen-size'
 
 import type { ListOptions } from '../import-row'
 import { getDateRange, listTypes } from '../import-summary'
@@ -28,6 +29,7 @@ export function getSourceName({ fileName, table, hasSiblings }: ImportSource): s
 export function ListCard({ source, list, options, onChangeOptions }: ListCardProps) {
   const { messages, formatDate } = useI18n()
   const labels = messages.imports.preview
+  const { isNarrow } = useScreenSize()
   const { rows, askedOptions } = list
   const range = useMemo(() => getDateRange(rows), [rows])
   const isTypeOpen = askedOptions.includes('type') && options.type === null
@@ -39,7 +41,7 @@ export function ListCard({ source, list, options, onChangeOptions }: ListCardPro
   return (
     <Card isDivided>
       <View className="flex-row items-center gap-3 px-4 py-3">
-        <IconTile name="document-attach-outline" />
+        {!isNarrow && <IconTile name="document-attach-outline" />}
         <View className="min-w-0 flex-1">
           <Text role="heading" isStrong>
             {[labels.layouts[list.layoutName], ...typeLabels].join(' · ')}

@@ -23,13 +23,21 @@ export function OverlapCard({ question, answer, onAnswer }: OverlapCardProps) {
   const { messages, formatDate, formatWon } = useI18n()
   const labels = messages.imports.preview
   const { source, invoicedTotal, offsetTotal } = question
-  const options = [
-    { value: true, label: labels.included },
-    { value: false, label: labels.separate },
-  ]
   const enteredSales = [
-    { name: 'takings', field: 'isInTakings', total: question.takingsTotal },
-    { name: 'namedSales', field: 'isInNamedSales', total: question.namedSalesTotal },
+    {
+      name: 'takings',
+      field: 'isInTakings',
+      total: question.takingsTotal,
+      yes: labels.included,
+      no: labels.separate,
+    },
+    {
+      name: 'namedSales',
+      field: 'isInNamedSales',
+      total: question.namedSalesTotal,
+      yes: labels.areTakings,
+      no: labels.areInvoices,
+    },
   ] as const
   const result = offsetTotal > 0 ? labels.offsetResult(formatWon(offsetTotal)) : labels.noOffset
 
@@ -50,7 +58,7 @@ export function OverlapCard({ question, answer, onAnswer }: OverlapCardProps) {
       </View>
       {enteredSales
         .filter(({ total }) => total > 0)
-        .map(({ name, field, total }) => (
+        .map(({ name, field, total, yes, no }) => (
           <View key={name} className="pb-3 pt-1">
             <ValueRow label={labels[name]}>
               <AmountText>{formatWon(total)}</AmountText>
@@ -61,7 +69,10 @@ export function OverlapCard({ question, answer, onAnswer }: OverlapCardProps) {
               </Text>
               <SegmentedControl
                 label={labels[`${name}Question`]}
-                options={options}
+                options={[
+                  { value: true, label: yes },
+                  { value: false, label: no },
+                ]}
                 value={answer[field] ?? question.answer[field]}
                 onChange={(isIncluded) => onAnswer({ ...answer, [field]: isIncluded })}
               />

@@ -29,6 +29,7 @@ export function PlanTotals({ plan, lists }: { plan: ImportPlan; lists: ImportLis
   const { messages, formatWon } = useI18n()
   const labels = messages.imports.preview
   const sums = useMemo(() => sumLists(lists), [lists])
+  const doubtfulCount = plan.reviews.length + plan.overlaps.length
   const tiles = [
     { testID: 'import-new-count', label: labels.newRows, count: plan.newCount, tint: 'sale' },
     {
@@ -40,8 +41,8 @@ export function PlanTotals({ plan, lists }: { plan: ImportPlan; lists: ImportLis
     {
       testID: 'import-doubtful-count',
       label: labels.doubtfulRows,
-      count: plan.reviews.length + plan.overlaps.length,
-      tint: 'warning',
+      count: doubtfulCount,
+      tint: doubtfulCount > 0 ? 'warning' : 'neutral',
     },
   ] as const
 

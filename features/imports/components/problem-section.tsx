@@ -21,11 +21,15 @@ export function ProblemSection({ problems, sourceName }: ProblemSectionProps) {
   const title = [sourceName, preview.unreadableRows(problems.length)].filter(Boolean).join(' · ')
   return (
     <Section title={title}>
-      <Card className="py-1">
+      <Card>
         <PagedItems
           items={problems}
           renderItem={({ rowNumber, cause, cell }, index) => (
-            <View key={index} accessible className="flex-row items-start gap-2 px-4 py-2">
+            <View
+              key={index}
+              accessible
+              className={`flex-row items-start gap-2 border-border px-4 py-3 ${index > 0 ? 'border-t' : ''}`}
+            >
               <Badge label={errors.row(String(rowNumber))} tint="warning" />
               <View className="min-w-0 flex-1">
                 <Text size="label">{errors.problems[cause]}</Text>

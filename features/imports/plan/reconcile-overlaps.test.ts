@@ -84,6 +84,19 @@ describe("a café's daily takings", () => {
     expect(await readSalesLines()).toEqual(expected)
   })
 
+  it.each([
+    ['exempt', 660_000, 0],
+    ['zeroRated', 660_000, 0],
+    ['exempt', 1_550_000, 500_000],
+  ] as const)(
+    'that are %s leave, of card sales of %i, %i on line 3',
+    async (taxCategory, total, line3) => {
+      await typeTakings({ taxCategory })
+      await importFiles(context, [createCardFile(total)])
+      expect(await readSalesLines()).toEqual([0, line3, 0])
+    },
+  )
+
   it('stay as they were typed', async () => {
     await typeTakings()
     const typed = await readAllTransactions(context)
