@@ -30,6 +30,7 @@ export function getExpectedMonth(ledger: Ledger, month: string) {
   }
   const sums = sumEstimatedEntries(entries)
   return {
+    month,
     sumsByDate,
     salesSupply: sumSupply(entries, 'sale'),
     purchaseSupply: sumSupply(entries, 'purchase'),
