@@ -46,6 +46,26 @@ describe('a new transaction', () => {
     expect(await readAllTransactions(context)).toMatchObject([{ date: '2027-01-02' }])
   })
 
+  it('moves to the next day with the arrow', async () => {
+    await renderApp({ url: FORM_URL })
+
+    await press('Next day')
+
+    expect(screen.getByRole('button', { name: 'Date, Sun, Dec 6, 2026' })).toBeOnTheScreen()
+  })
+
+  it.each([
+    ['card', 'VAT-inclusive'],
+    ['taxInvoice', 'Supply'],
+  ])('after a VAT-inclusive %s sale starts as %s', async (evidenceType, expectedBasis) => {
+    const context = await createTestContext()
+    await addTransaction(context, { evidenceType, enteredBasis: 'total' })
+
+    await renderApp({ context, url: FORM_URL })
+
+    expect(screen.getByRole('radio', { name: expectedBasis })).toBeChecked()
+  })
+
   it('is written once on a double tap', async () => {
     const { context } = await renderApp({ url: `${FORM_URL}&amount=1000` })
     const saveButton = screen.getByRole('button', { name: 'Save' })

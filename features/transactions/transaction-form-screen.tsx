@@ -8,6 +8,7 @@ import { NotFoundScreen } from '@/features/shell/not-found-screen'
 import { extractDigits } from '@/lib/amount-editing'
 import { isValidDate } from '@/lib/dates'
 import { useI18n } from '@/lib/i18n'
+import { AMOUNT_BASES } from '@/lib/ledger'
 import { getPeriodOfDate } from '@/lib/periods'
 import { MAX_AMOUNT_DIGITS } from '@/lib/vat'
 import { useToday } from '@/platform/use-today'
@@ -17,7 +18,7 @@ import { FormFooter } from './components/form-footer'
 import { createFormValues, toFormValues, type FormValues } from './transaction-form'
 import type { TransactionItem } from './transaction-repository'
 import type { TransactionFormParams } from './transaction-routes'
-import { readTransaction } from './transaction-service'
+import { readTransaction, readUsualBasis } from './transaction-service'
 import { useDeleteTransaction } from './use-delete-transaction'
 import { useTransactionForm } from './use-transaction-form'
 
@@ -48,13 +49,16 @@ function Form({ initialValues, stored }: { initialValues: FormValues; stored?: T
   )
 }
 
+/** Read once for each opening: saving or deleting must not replace the form while it closes. */
+const READ_ONCE = { staleTime: 'static', gcTime: 0 } as const
+
 function EditForm({ id }: { id: string }) {
   const { transactions } = useI18n().messages
-  // Read once for each opening: saving or deleting must not replace the form while it closes.
-  const query = useServiceQuery(['transaction', id], (context) => readTransaction(context, id), {
-    staleTime: 'static',
-    gcTime: 0,
-  })
+  const query = useServiceQuery(
+    ['transaction', id],
+    (context) => readTransaction(context, id),
+    READ_ONCE,
+  )
 
   if (query.data === null) return <NotFoundScreen />
   if (query.data) return <Form initialValues={toFormValues(query.data)} stored={query.data} />
@@ -65,21 +69,30 @@ function EditForm({ id }: { id: string }) {
   )
 }
 
-export function TransactionFormScreen() {
+function NewForm({ params }: { params: TransactionFormParams }) {
+  const { transactions } = useI18n().messages
   const today = useToday()
-  const {
-    id,
-    date = today,
-    amount = '',
-    basis,
-    counterparty = '',
-  } = useLocalSearchParams<TransactionFormParams>()
+  const { date = today, amount = '', counterparty = '' } = params
+  const usualBasis = useServiceQuery(['usual-basis'], readUsualBasis, READ_ONCE)
+  const basis = AMOUNT_BASES.find((value) => value === params.basis) ?? usualBasis.data
 
-  if (id !== undefined) return <EditForm key={id} id={id} />
+  if (!basis) {
+    return (
+      <StackScreen title={transactions.newTitle}>
+        <QueryFallback query={usualBasis} />
+      </StackScreen>
+    )
+  }
   const initialValues = createFormValues(isValidDate(date) ? date : today, {
     amount: extractDigits(amount).slice(0, MAX_AMOUNT_DIGITS),
-    basis: basis === 'total' ? 'total' : 'supply',
+    basis,
     counterpartyName: counterparty,
   })
   return <Form initialValues={initialValues} />
+}
+
+export function TransactionFormScreen() {
+  const params = useLocalSearchParams<TransactionFormParams>()
+  if (params.id === undefined) return <NewForm params={params} />
+  return <EditForm key={params.id} id={params.id} />
 }

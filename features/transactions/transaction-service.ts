@@ -16,7 +16,7 @@ import {
 } from '@/features/imports/offset-service'
 import { isAnswerKey } from '@/features/imports/plan/overlap-answer'
 import { getSettings, updateSettings } from '@/features/settings/settings-repository'
-import type { TransactionType } from '@/lib/ledger'
+import type { AmountBasis, TransactionType } from '@/lib/ledger'
 
 import {
   deleteTransactionRow,
@@ -167,5 +167,13 @@ export function readUsualTaxDetails(
       (await getSettings(executor)).lastSaleEvidence ??
       (await findLatestTransaction(executor, 'sale'))?.evidenceType
     return { evidenceType: lastSaleEvidence ?? evidenceType, taxCategory }
+  })
+}
+
+/** A shop whose latest sale was takings, typed with their VAT, starts the next one the same way. */
+export function readUsualBasis(context: ServiceContext): Promise<AmountBasis> {
+  return context.database.read(async (executor) => {
+    const latest = await findLatestTransaction(executor, 'sale')
+    return latest && latest.evidenceType !== 'taxInvoice' ? latest.enteredBasis : 'supply'
   })
 }
