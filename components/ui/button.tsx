@@ -1,5 +1,6 @@
 import { ActivityIndicator, Pressable } from 'react-native'
 
+import { useStableHandler } from '@/lib/use-stable-handler'
 import { useThemeColors } from '@/lib/use-theme-colors'
 
 import { Icon, type IconName } from './icon'
@@ -35,6 +36,7 @@ export function Button({
   className = '',
   testID,
 }: ButtonProps) {
+  const handlePress = useStableHandler(onPress)
   const colors = useThemeColors()
   const { className: variantClass, tone } = VARIANTS[variant]
   return (
@@ -44,7 +46,7 @@ export function Button({
       aria-busy={isBusy}
       testID={testID}
       disabled={isDisabled || isBusy}
-      onPress={() => void onPress()}
+      onPress={handlePress}
       className={`flex-row items-center justify-center gap-2 rounded-control py-2 active:opacity-70 ${variantClass} ${isDisabled ? 'opacity-40' : 'opacity-100'} ${className}`}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[tone]} />}

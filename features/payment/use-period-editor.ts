@@ -1,3 +1,4 @@
+import { keepPreviousData } from '@tanstack/react-query'
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router'
 import { useEffect, useEffectEvent, useState } from 'react'
 import { Keyboard } from 'react-native'
@@ -51,8 +52,11 @@ export function usePeriodEditor(today: string) {
   useDraftGuard(draft, routePeriod, discardDraft)
 
   const period = draft?.period ?? routePeriod
-  const query = useServiceQuery(['period-overview', getPeriodId(period)], (context) =>
-    readPeriodOverview(context, period),
+  // The previous period's cards stay while the next loads, so they update without remounting.
+  const query = useServiceQuery(
+    ['period-overview', getPeriodId(period)],
+    (context) => readPeriodOverview(context, period),
+    { placeholderData: keepPreviousData },
   )
   const overview = query.isError ? undefined : query.data
 
@@ -76,7 +80,7 @@ export function usePeriodEditor(today: string) {
     isSaving: mutation.isPending,
     discardDraft,
     editFigures(changes: Partial<PeriodFigures>) {
-      if (!overview) return
+      if (!overview || query.isPlaceholderData) return
       setDraft((current) => ({
         period,
         figures: { ...(current ?? overview).figures, ...changes },
