@@ -1,4 +1,4 @@
-import { and, desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm'
+import { and, desc, eq, getTableColumns, gte, notExists, sql, type SQL } from 'drizzle-orm'
 
 import type { Executor } from '@/db/database'
 import { counterparties, importKeys, transactions } from '@/db/schema'
@@ -54,6 +54,24 @@ export async function findLatestTransaction(
   const condition = and(
     eq(transactions.type, type),
     counterpartyId === undefined ? undefined : eq(transactions.counterpartyId, counterpartyId),
+  )
+  const [latest] = await listTransactionPage(executor, condition, { cursor: null, limit: 1 })
+  return latest
+}
+
+/** The latest sale from `startDate` on that came from no imported file. */
+export async function findLatestTypedSale(
+  executor: Executor,
+  startDate: string,
+): Promise<TransactionItem | undefined> {
+  const keys = executor
+    .select()
+    .from(importKeys)
+    .where(eq(importKeys.transactionId, transactions.id))
+  const condition = and(
+    eq(transactions.type, 'sale'),
+    gte(transactions.date, startDate),
+    notExists(keys),
   )
   const [latest] = await listTransactionPage(executor, condition, { cursor: null, limit: 1 })
   return latest

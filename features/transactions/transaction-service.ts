@@ -16,11 +16,13 @@ import {
 } from '@/features/imports/offset-service'
 import { isAnswerKey } from '@/features/imports/plan/overlap-answer'
 import { getSettings, updateSettings } from '@/features/settings/settings-repository'
+import { shiftDate, toDateString } from '@/lib/dates'
 import type { AmountBasis, TransactionType } from '@/lib/ledger'
 
 import {
   deleteTransactionRow,
   findLatestTransaction,
+  findLatestTypedSale,
   findTransaction,
   listImportKeys,
   listTransactionPage,
@@ -170,10 +172,14 @@ export function readUsualTaxDetails(
   })
 }
 
-/** A shop whose latest sale was takings, typed with their VAT, starts the next one the same way. */
+/** Bounds the search in a ledger whose sales are all imported. */
+const USUAL_BASIS_DAY_COUNT = 365
+
+/** A shop that last typed its takings with their VAT starts the next sale the same way. */
 export function readUsualBasis(context: ServiceContext): Promise<AmountBasis> {
+  const startDate = shiftDate(toDateString(context.getNow()), -USUAL_BASIS_DAY_COUNT)
   return context.database.read(async (executor) => {
-    const latest = await findLatestTransaction(executor, 'sale')
+    const latest = await findLatestTypedSale(executor, startDate)
     return latest && latest.evidenceType !== 'taxInvoice' ? latest.enteredBasis : 'supply'
   })
 }
