@@ -26,7 +26,7 @@ export function TabScreen({
         className="flex-1"
         style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}
       >
-        <View className="mt-2 min-h-11 flex-row items-center justify-between gap-2 px-4">
+        <View className="my-1 min-h-11 flex-row items-center justify-between gap-2 px-4">
           {typeof title === 'string' ? (
             <Text role="heading" size="title" isStrong className="shrink">
               {title}

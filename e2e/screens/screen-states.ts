@@ -122,7 +122,11 @@ export const SCREEN_STATES: ScreenState[] = [
   } },
   { name: 'payment-year', url: '/payment', prepare: (page, { payment }) => clickButton(page, payment.chooseYear(2026)) },
   { name: 'worksheet-first-use', url: '/worksheet?period=2026-2' },
-  { name: 'worksheet', url: '/worksheet?period=2026-2', ledger: 'sample', prepare: (page, { filing }) => clickButton(page, filing.choices.confirm) },
+  { name: 'worksheet', url: '/worksheet?period=2026-2', ledger: 'sample', async prepare(page, { filing }) {
+    await clickButton(page, filing.choices.confirm)
+    await page.getByTestId('toast').waitFor()
+    await page.getByTestId('toast').waitFor({ state: 'hidden' })
+  } },
   { name: 'worksheet-extreme', url: '/worksheet?period=2026-2', ledger: 'extreme', prepare: (page, { filing }) => page.getByRole('radio', { name: filing.choices.businessTypes.quarterlyCorporation }).click() },
   { name: 'worksheet-transactions', url: `/worksheet-transactions?group=invoicedSales&${PERIOD_RANGE}`, ledger: 'sample' },
   { name: 'invoice-summary', url: `/invoice-summary?${PERIOD_RANGE}`, ledger: 'sample' },

@@ -12,7 +12,7 @@ export const en = {
   returnName: ({ year, half }: Period, kind: 'preliminary' | 'final') =>
     `${year} Period ${half} ${kind} return`,
   title: 'Return worksheet',
-  subtitle: (periodName: string) => `${periodName} · tap a figure to copy it`,
+  subtitle: (periodName: string) => `${periodName} · tap to copy`,
   returnKind: 'Return',
   returnKinds: { preliminary: 'Preliminary', final: 'Final' },
   dateRange: (startDate: string, endDate: string) => `${startDate} – ${endDate}`,

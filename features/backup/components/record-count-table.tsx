@@ -8,7 +8,7 @@ import { formatNumber } from '@/lib/won'
 import { BACKUP_LISTS, type BackupList, type RecordCounts } from '../backup-format'
 
 const ALWAYS_LISTED: BackupList[] = ['transactions', 'counterparties']
-const COUNT_COLUMN_CLASS = 'min-w-[26%] text-right'
+const COUNT_COLUMN_CLASS = 'min-w-[20%] text-right'
 
 interface RecordCountTableProps {
   currentCounts: RecordCounts
@@ -24,7 +24,7 @@ export function RecordCountTable({ currentCounts, nextCounts }: RecordCountTable
 
   return (
     <Card isDivided className="my-1">
-      <View aria-hidden className="flex-row justify-end gap-1 bg-muted px-3 py-2">
+      <View aria-hidden className="flex-row justify-end gap-1 bg-muted px-2 py-2">
         {[countColumns.current, countColumns.next].map((label) => (
           <Text
             key={label}
@@ -46,7 +46,7 @@ export function RecordCountTable({ currentCounts, nextCounts }: RecordCountTable
             accessible
             role="group"
             aria-label={`${lists[list]}: ${countColumns.current} ${currentCount}, ${countColumns.next} ${nextCount}`}
-            className="flex-row items-center gap-1 px-3 py-2"
+            className="flex-row items-center gap-1 px-2 py-2"
           >
             <Text size="label" className="flex-1">
               {lists[list]}

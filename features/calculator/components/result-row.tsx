@@ -5,6 +5,7 @@ import { AmountText } from '@/components/ui/amount-text'
 import { IconButton } from '@/components/ui/icon-button'
 import { Text } from '@/components/ui/text'
 import { useI18n } from '@/lib/i18n'
+import { useScreenSize } from '@/lib/use-screen-size'
 
 interface ResultRowProps {
   label: string
@@ -18,9 +19,11 @@ interface ResultRowProps {
 export function ResultRow({ label, amount, isAnswer = false, onCopy, testID }: ResultRowProps) {
   const { messages, formatWon } = useI18n()
   const labelTone = isAnswer ? 'sale' : 'muted-foreground'
+  const fullHeightClass = isAnswer ? 'min-h-14' : 'min-h-12'
+  const heightClass = useScreenSize().isShort ? 'min-h-11' : fullHeightClass
   return (
     <View
-      className={`flex-row items-center pl-4 pr-1 ${isAnswer ? 'min-h-14 bg-sale-muted' : 'min-h-12 bg-card'}`}
+      className={`flex-row items-center pl-4 pr-1 ${isAnswer ? 'bg-sale-muted' : 'bg-card'} ${heightClass}`}
     >
       <Text isStrong={isAnswer} tone={labelTone} className="grow pr-3">
         {label}

@@ -91,7 +91,7 @@ export function DayCell({
       role="button"
       aria-label={label.filter(Boolean).join(', ')}
       testID={`day-${date}`}
-      className="min-h-11 min-w-0 flex-1 items-center rounded-control py-1.5 active:bg-muted"
+      className="min-h-12 min-w-0 flex-1 items-center rounded-control py-1.5 active:bg-muted"
       onPress={() => router.navigate(`/day/${date}`)}
     >
       <View className={`h-7 w-7 items-center justify-center rounded-full ${fill}`}>

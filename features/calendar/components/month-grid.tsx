@@ -20,8 +20,10 @@ interface MonthGridProps {
 export function MonthGrid({ month, today, summary, deadlines }: MonthGridProps) {
   const { weekdays } = useI18n().messages.calendar
   const cellWidth = (useWindowDimensions().width - 2 * SIDE_MARGIN) / weekdays.length
-  // On a short screen this brings the hint under an empty month into view.
-  const isCondensed = useScreenSize().isShort && summary?.isEmpty === true
+  const weeks = listMonthWeeks(month)
+  const { isShort } = useScreenSize()
+  // Where the grid would fill the screen, this brings the hint under an empty month into view.
+  const isCondensed = summary?.isEmpty === true && (isShort || weeks.length === 6)
 
   return (
     <View style={{ paddingHorizontal: SIDE_MARGIN }}>
@@ -39,8 +41,8 @@ export function MonthGrid({ month, today, summary, deadlines }: MonthGridProps) 
         ))}
       </View>
       {/* Keyed by position, so that a change of month updates the cells without remounting. */}
-      {listMonthWeeks(month).map((week, weekIndex) => (
-        <View key={weekIndex} className="flex-row border-t border-border py-1">
+      {weeks.map((week, weekIndex) => (
+        <View key={weekIndex} className="flex-row border-t border-border py-0.5">
           {week.map((date, weekday) =>
             date === null ? (
               <View key={weekday} className="flex-1" />
