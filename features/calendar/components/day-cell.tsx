@@ -73,7 +73,7 @@ export function DayCell({
     purchaseSupply !== undefined && `${messages.ledger.purchases} ${formatWon(purchaseSupply)}`,
     deadlineTitle,
     // Voice control finds a button by the text that it shows.
-    shownSums.length > 0 && [dayNumber, ...shownSums.map(formatCompactWon)].join(' · '),
+    [dayNumber, ...shownSums.map(formatCompactWon)].join(' · '),
   ]
 
   function getNumberStyle() {
