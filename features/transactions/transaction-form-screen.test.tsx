@@ -66,6 +66,16 @@ describe('a new transaction', () => {
     expect(screen.getByRole('radio', { name: expectedBasis })).toBeChecked()
   })
 
+  it('does not apply the basis of card sales to a purchase', async () => {
+    const context = await createTestContext()
+    await addTransaction(context, { evidenceType: 'card', enteredBasis: 'total' })
+    await renderApp({ context, url: FORM_URL })
+
+    await press('Purchase', 'radio')
+
+    expect(screen.getByRole('radio', { name: 'Supply' })).toBeChecked()
+  })
+
   it('is written once on a double tap', async () => {
     const { context } = await renderApp({ url: `${FORM_URL}&amount=1000` })
     const saveButton = screen.getByRole('button', { name: 'Save' })

@@ -8,6 +8,7 @@ import { useAnalytics } from '@/features/analytics/use-analytics'
 import { useOffsetFeedback } from '@/features/imports/use-offset-feedback'
 import { playLightHaptic } from '@/lib/haptics'
 import { useI18n } from '@/lib/i18n'
+import type { TransactionType } from '@/lib/ledger'
 import { useToday } from '@/platform/use-today'
 
 import {
@@ -69,6 +70,10 @@ export function useTransactionForm(initialValues: FormValues, storedId: string |
     },
   })
 
+  function changeValues(changes: Partial<FormValues>) {
+    setDraft((current) => ({ ...current, values: applyChanges(current.values, changes) }))
+  }
+
   function save(onSaved: () => void) {
     if (Object.keys(errors).length > 0) setDraft({ ...draft, refusalCount: draft.refusalCount + 1 })
     else mutation.mutate(toTransactionInput(draft.id, values), { onSuccess: onSaved })
@@ -81,8 +86,13 @@ export function useTransactionForm(initialValues: FormValues, storedId: string |
     refusalCount: draft.refusalCount,
     isEditing,
     isSaving: mutation.isPending,
-    changeValues: (changes: Partial<FormValues>) =>
-      setDraft((current) => ({ ...current, values: applyChanges(current.values, changes) })),
+    changeValues,
+    changeType(nextType: TransactionType) {
+      // The starting basis is a habit of the starting type, and does not carry over to the other.
+      const isBasisUnused = values.amount === '' && values.basis === draft.initialValues.basis
+      const basis = nextType === draft.initialValues.type ? draft.initialValues.basis : 'supply'
+      changeValues(isBasisUnused ? { type: nextType, basis } : { type: nextType })
+    },
     leave,
     saveAndLeave: () => save(leave),
     saveAndAddAnother: () =>

@@ -52,7 +52,7 @@ export function FormFields({ form }: { form: TransactionForm }) {
         label={transactions.type}
         options={createOptions(TRANSACTION_TYPES, ledger.types)}
         value={values.type}
-        onChange={(type) => changeValues({ type })}
+        onChange={form.changeType}
       />
       <Field
         label={transactions.amount}
